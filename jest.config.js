@@ -1,0 +1,47 @@
+const ES_MODULE_PACKAGES = ['@scure', 'fast-check', 'pure-rand'];
+const REACT_NATIVE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify',
+  'standard-navigation',
+];
+const DEVICE_TESTS = '<rootDir>/src/platform/**/device-*.test.ts';
+
+const sharedSettings = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/.cache'],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedSettings,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx', DEVICE_TESTS],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup-screen-tests.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${[...REACT_NATIVE_PACKAGES, ...ES_MODULE_PACKAGES].join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedSettings,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts', `!${DEVICE_TESTS}`],
+      transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES.join('|')}))`],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

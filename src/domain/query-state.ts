@@ -1,0 +1,4 @@
+export type QueryState<Data> =
+  | { status: 'loading' }
+  | { status: 'error'; retry: () => void }
+  | { status: 'success'; data: Data };
