@@ -1,0 +1,12 @@
+/** How well a name matches a query. A lower rank sorts first. */
+export const MatchRank = { exact: 0, prefix: 1, substring: 2 } as const;
+
+export type MatchRank = (typeof MatchRank)[keyof typeof MatchRank];
+
+/** Both arguments are results of `normalizeText`. Every character of the query is literal. */
+export function getMatchRank(normalizedName: string, normalizedQuery: string): MatchRank | null {
+  const matchIndex = normalizedName.indexOf(normalizedQuery);
+  if (matchIndex === -1) return null;
+  if (matchIndex > 0) return MatchRank.substring;
+  return normalizedName.length === normalizedQuery.length ? MatchRank.exact : MatchRank.prefix;
+}
