@@ -134,7 +134,7 @@ paths:
           description: |
             Nothing was stored; send the batch again without the records in `invalidRecords`.
             `invalid_records`: they break the schema or share an ID. `quota_exceeded`: they would
-            take the account past 200,000 live records or 256 MiB. Tombstones bypass the quota.
+            take the account past 256 MiB of record JSON. Tombstones bypass the quota.
           content:
             application/problem+json:
               schema: { $ref: '#/components/schemas/Problem' }
@@ -147,7 +147,7 @@ paths:
           in: header
           required: true
           description: A key that this account has used before deletes nothing more.
-          schema: { type: string, pattern: '^[!-~]{1,128}$' }
+          schema: { $ref: '#/components/schemas/IdempotencyKey' }
       responses:
         '204': { description: Wiped. Pull with `since=0` to get the new generation. }
         '400': { $ref: '#/components/responses/BadRequest' }
@@ -185,7 +185,7 @@ paths:
         in: path
         required: true
         description: SHA-256 of the file, in lowercase hexadecimal.
-        schema: { type: string, pattern: '^[0-9a-f]{64}$' }
+        schema: { $ref: '#/components/schemas/Sha256' }
     put:
       operationId: uploadFile
       summary: Store a project logo
@@ -407,6 +407,8 @@ components:
         generation: { $ref: '#/components/schemas/Generation' }
 
     Email: { type: string, description: 'Trimmed and case-folded by the server; at most 254 bytes.' }
+    IdempotencyKey: { type: string, pattern: '^[!-~]{1,128}$' }
+    Sha256: { type: string, pattern: '^[0-9a-f]{64}$' }
     Cursor:
       description: Server-assigned timestamp, strictly increasing within an account.
       type: integer
