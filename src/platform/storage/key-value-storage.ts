@@ -1,17 +1,13 @@
-export interface KeyValueStorage {
+/** Small settings that are neither secret nor synced. */
+export interface Preferences {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
-}
-
-/** Small settings that are neither secret nor synced. */
-export interface Preferences extends KeyValueStorage {
   clear(): Promise<void>;
 }
 
-/** Keychain items are not enumerable, so every key is declared here for Wipe Data. */
-export type SecureStorageKey =
-  'device-id' | 'session' | 'pending-cloud-wipe' | 'pending-local-wipe';
+/** Keychain items are not enumerable, so every key is declared here. */
+export type SecureStorageKey = 'device-id' | 'session' | 'pending-cloud-wipe';
 
 /** Keychain items that stay on this device and are left out of its backups. */
 export interface SecureStorage {

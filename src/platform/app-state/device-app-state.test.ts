@@ -1,0 +1,15 @@
+import { AppState } from 'react-native';
+
+import { deviceAppState } from './device-app-state';
+
+test.each([
+  ['active', 'active'],
+  ['background', 'background'],
+  ['inactive', 'inactive'],
+  ['unknown', 'inactive'],
+])('reports the native status %s as %s', (nativeStatus, expectedStatus) => {
+  const listener = jest.fn();
+  deviceAppState.subscribe(listener);
+  AppState.addEventListener.mock.lastCall[1](nativeStatus);
+  expect(listener).toHaveBeenCalledWith(expectedStatus);
+});
