@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { createNameSchema, createOptionalTextSchema, type RecordMetadata } from './fields';
+
+/** Only custom catalog entries are records; the built-in ones ship with the app. */
+export const customServiceSchema = z.object({
+  name: createNameSchema(),
+  category: z.enum(
+    ['language', 'framework', 'cloud', 'database', 'vps', 'ai', 'payments', 'monitoring', 'other'],
+    'Choose a category.',
+  ),
+  iconKey: createOptionalTextSchema(80),
+  isCustom: z.boolean().default(true),
+});
+
+export type CustomServiceInput = z.input<typeof customServiceSchema>;
+export type CustomService = z.output<typeof customServiceSchema> & RecordMetadata;

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { createNameSchema, createReferenceSchema, type RecordMetadata } from './fields';
+
+export const environmentInputSchema = z.object({
+  projectId: createReferenceSchema('Choose a project.'),
+  name: createNameSchema(),
+});
+
+export const environmentDataSchema = environmentInputSchema.extend({ order: z.int() });
+
+export type EnvironmentInput = z.input<typeof environmentInputSchema>;
+export type Environment = z.output<typeof environmentDataSchema> & RecordMetadata;

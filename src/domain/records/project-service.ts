@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import {
+  createExactTextSchema,
+  createReferenceSchema,
+  instantSchema,
+  type RecordMetadata,
+} from './fields';
+
+export const serviceNotesSchema = createExactTextSchema(10_000);
+
+export const projectServiceDataSchema = z.object({
+  projectId: createReferenceSchema('Choose a project.'),
+  catalogServiceId: createExactTextSchema(80),
+  notes: serviceNotesSchema.default(''),
+  createdAt: instantSchema,
+});
+
+export type ProjectServiceRecord = z.output<typeof projectServiceDataSchema> & RecordMetadata;
