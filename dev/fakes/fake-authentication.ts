@@ -2,7 +2,7 @@ import type {
   AuthenticationMethod,
   AuthenticationResult,
   DeviceAuthentication,
-} from '@/platform/authentication/device-authentication';
+} from '@/platform/authentication/authentication';
 
 import type { FakeAppState } from './fake-app-state';
 

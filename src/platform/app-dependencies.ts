@@ -1,6 +1,6 @@
 import type { AppPresence } from './app-state/app-presence';
 import type { AppState } from './app-state/app-state';
-import type { DeviceAuthentication } from './authentication/device-authentication';
+import type { DeviceAuthentication } from './authentication/authentication';
 import type { Billing } from './billing/billing';
 import type { Clipboard } from './clipboard/clipboard';
 import type { Clock } from './clock/clock';
@@ -9,6 +9,7 @@ import type { FilePicker } from './files/file-picker';
 import type { FileSharing } from './files/file-sharing';
 import type { FileStore } from './files/file-store';
 import type { KeyStore } from './key-store/key-store';
+import type { LocalKeyStore } from './key-store/local-key-store';
 import type { LinkOpener } from './links/link-opener';
 import type { Localization } from './localization/localization';
 import type { Network } from './network/network';
@@ -34,7 +35,7 @@ export interface AppDependencies {
   filePicker: FilePicker;
   fileSharing: FileSharing;
   fileStore: FileStore;
-  keyStore: KeyStore;
+  keyStore: LocalKeyStore;
   linkOpener: LinkOpener;
   localization: Localization;
   network: Network;

@@ -1,19 +1,26 @@
-import type { EncryptionKey, KeyStore } from '@/platform/key-store/key-store';
+import type { EncryptionKey } from '@/platform/key-store/key-store';
+import { createLocalKeyStore, type LocalKeyStore } from '@/platform/key-store/local-key-store';
 
-export class FakeKeyStore implements KeyStore {
+export class FakeKeyStore implements LocalKeyStore {
   keys: EncryptionKey[] = [];
   isReadable = true;
 
-  async listKeys(): Promise<EncryptionKey[]> {
-    if (!this.isReadable) throw new Error('FakeKeyStore.isReadable is false');
-    return [...this.keys];
-  }
+  private readonly store = createLocalKeyStore({
+    listKeys: async () => {
+      if (!this.isReadable) throw new Error('FakeKeyStore.isReadable is false');
+      return [...this.keys];
+    },
+    saveKey: async (key) => {
+      this.keys.push(key);
+    },
+    deleteAllKeys: async () => {
+      this.keys = [];
+    },
+  });
 
-  async saveKey(key: EncryptionKey): Promise<void> {
-    if (!this.keys.some(({ keyId }) => keyId === key.keyId)) this.keys.push(key);
-  }
-
-  async deleteAllKeys(): Promise<void> {
-    this.keys = [];
-  }
+  readonly listKeys = this.store.listKeys;
+  readonly getOrCreateKey = this.store.getOrCreateKey;
+  readonly saveKey = this.store.saveKey;
+  readonly deleteAllKeys = this.store.deleteAllKeys;
+  readonly subscribe = this.store.subscribe;
 }

@@ -1,10 +1,33 @@
-/** The strongest method enrolled on the device. `none` means that it has no passcode. */
-export type AuthenticationMethod = 'biometrics' | 'passcode' | 'none';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+  type LocalAuthenticationError,
+} from 'expo-local-authentication';
 
-export type AuthenticationResult = 'success' | 'cancelled' | 'failed';
+import type { AppPresence } from '../app-state/app-presence';
+import type { DeviceAuthentication } from './authentication';
 
-export interface DeviceAuthentication {
-  getMethod(): Promise<AuthenticationMethod>;
-  /** Shows one system prompt. The system counts failed attempts and falls back to the passcode. */
-  authenticate(promptMessage: string): Promise<AuthenticationResult>;
+const CANCELLATION_ERRORS: readonly LocalAuthenticationError[] = [
+  'user_cancel',
+  'app_cancel',
+  'system_cancel',
+];
+
+export function createDeviceAuthentication(appPresence: AppPresence): DeviceAuthentication {
+  return {
+    async getMethod() {
+      const level = await getEnrolledLevelAsync();
+      if (level === SecurityLevel.NONE) return 'none';
+      return level === SecurityLevel.SECRET ? 'passcode' : 'biometrics';
+    },
+
+    async authenticate(promptMessage) {
+      const result = await appPresence.runWithOverlay(() =>
+        authenticateAsync({ promptMessage, disableDeviceFallback: false }),
+      );
+      if (result.success) return 'success';
+      return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
+    },
+  };
 }
