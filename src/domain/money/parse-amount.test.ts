@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import amountCases from '../../../test/cases/amounts.json';
 import { MAX_AMOUNT_MINOR } from './currencies';

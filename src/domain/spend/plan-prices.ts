@@ -1,0 +1,23 @@
+import { compareDates } from '../dates/calendar-date';
+import type { PlanPrices, PriceChange } from './spend-types';
+
+/** Returns the price in effect on `date`. `priceChanges` may be in any order. */
+export function getPlanAmount(plan: PlanPrices, date: string): number {
+  let latestChange: PriceChange | undefined;
+  for (const change of plan.priceChanges ?? []) {
+    const isLater = !latestChange || change.effectiveDate > latestChange.effectiveDate;
+    if (change.effectiveDate <= date && isLater) latestChange = change;
+  }
+  return (latestChange ?? plan).amountMinor;
+}
+
+/** Adds `change`, replacing a change on the same date and keeping the others. */
+export function addPriceChange(
+  priceChanges: readonly PriceChange[],
+  change: PriceChange,
+): PriceChange[] {
+  return priceChanges
+    .filter(({ effectiveDate }) => effectiveDate !== change.effectiveDate)
+    .concat(change)
+    .sort((first, second) => compareDates(first.effectiveDate, second.effectiveDate));
+}
