@@ -7,7 +7,6 @@ const REACT_NATIVE_PACKAGES = [
   '@shopify',
   'standard-navigation',
 ];
-const DEVICE_TESTS = '<rootDir>/src/platform/**/device-*.test.ts';
 
 const sharedSettings = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -19,7 +18,7 @@ function createPhoneProject(platform) {
     ...sharedSettings,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.tsx', DEVICE_TESTS],
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/platform/**/device-*.test.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setup-screen-tests.ts'],
@@ -38,7 +37,8 @@ module.exports = {
       ...sharedSettings,
       displayName: 'node',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts', `!${DEVICE_TESTS}`],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+ testPathIgnorePatterns: ['/node_modules/', '/src/platform/.*/device-[^/]*$'],
       transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES.join('|')}))`],
     },
     createPhoneProject('ios'),
