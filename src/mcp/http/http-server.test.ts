@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeTcpListener, type FakeTcpConnection } from '../../../test/fakes/fake-tcp-listener';
 import type { HttpHandler } from './http-message';
