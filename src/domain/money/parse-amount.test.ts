@@ -57,7 +57,7 @@ describe('parseAmount', () => {
   test.each([
     ['formatMoney', formatMoney],
     ['formatAmountInput', formatAmountInput],
-  ])('reads back the output of %s', (_name, format) => {
+  ])('reads back the output of %s', async (_name, format) => {
     const property = fc.property(
       fc.integer({ min: 0, max: MAX_AMOUNT_MINOR }),
       fc.constantFrom('USD', 'EUR', 'JPY', 'INR', 'CHF', 'DKK'),
@@ -68,6 +68,6 @@ describe('parseAmount', () => {
         expect(parseAmount(text, currency, locale)).toEqual({ ok: true, amountMinor });
       },
     );
-    fc.assert(property, { seed: 1, numRuns: 1000 });
+    await fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 });

@@ -1,17 +1,14 @@
 import { getMonth, listMonths, type DateRange } from '../dates/calendar-date';
 import type { Charge } from './spend-types';
 
-export interface ChargeTotal {
+export interface ChargeGroup {
+  key: string;
   totalMinor: number;
   paidMinor: number;
   estimatedMinor: number;
 }
 
-export interface ChargeGroup extends ChargeTotal {
-  key: string;
-}
-
-function createEmptyGroup(key: string): ChargeGroup {
+export function createEmptyGroup(key: string): ChargeGroup {
   return { key, totalMinor: 0, paidMinor: 0, estimatedMinor: 0 };
 }
 

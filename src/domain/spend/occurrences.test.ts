@@ -21,7 +21,7 @@ function createRule(period: BillingPeriod, startDate: string): RRule {
   });
 }
 
-test('listOccurrences agrees with rrule', () => {
+test('listOccurrences agrees with rrule', async () => {
   const property = fc.property(
     fc.constantFrom('week', 'month', 'quarter', 'year'),
     fc.oneof(dateArbitrary, fc.constantFrom('2024-01-31', '2024-02-29', '2023-11-30')),
@@ -36,5 +36,5 @@ test('listOccurrences agrees with rrule', () => {
       expect(listOccurrences({ period, startDate }, { start, end })).toEqual(expectedDates);
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });
