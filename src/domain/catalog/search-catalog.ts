@@ -39,11 +39,11 @@ export function searchCatalog(
   return sortByScore(entries, (entry) => getMatchScore(entry, queryTerm));
 }
 
-/** Returns the service whose name or alias is `name`. A name wins over another's alias. */
+/** Returns the service named `name`, else the only service that has `name` as an alias. */
 export function findServiceByName(index: CatalogIndex, name: string): CatalogService | undefined {
   const term = normalizeTerm(name);
-  const entry =
-    index.find(({ terms }) => terms[0] === term) ?? index.find(({ terms }) => terms.includes(term));
+  const matches = index.filter(({ terms }) => terms.includes(term));
+  const entry = matches.length === 1 ? matches[0] : matches.find(({ terms }) => terms[0] === term);
   return entry?.service;
 }
 
