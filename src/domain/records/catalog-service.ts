@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
+import { SERVICE_CATEGORIES } from '../catalog/catalog';
 import { createNameSchema, createOptionalTextSchema, type RecordMetadata } from './fields';
 
 /** Only custom catalog entries are records; the built-in ones ship with the app. */
 export const customServiceSchema = z.object({
   name: createNameSchema(),
-  category: z.enum(
-    ['language', 'framework', 'cloud', 'database', 'vps', 'ai', 'payments', 'monitoring', 'other'],
-    'Choose a category.',
-  ),
+  category: z.enum(SERVICE_CATEGORIES, 'Choose a category.'),
   iconKey: createOptionalTextSchema(80),
   isCustom: z.boolean().default(true),
 });

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-export const MAX_AMOUNT_MINOR = 10_000_000_000_000;
+import { MAX_AMOUNT_MINOR } from '../money/currencies';
+
 export const MAX_VALUE_LENGTH = 65_536;
 
 /** What a saved record has besides its data. `updatedAt` is in epoch milliseconds. */
-export interface RecordMetadata {
+export type RecordMetadata = {
   id: string;
   updatedAt: number;
-}
+};
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { CatalogService } from '../catalog/catalog';
 import {
   createExactTextSchema,
   createReferenceSchema,
@@ -16,4 +17,6 @@ export const projectServiceDataSchema = z.object({
   createdAt: instantSchema,
 });
 
-export type ProjectServiceRecord = z.output<typeof projectServiceDataSchema> & RecordMetadata;
+export interface ProjectService extends z.output<typeof projectServiceDataSchema>, RecordMetadata {
+  catalogService: CatalogService;
+}

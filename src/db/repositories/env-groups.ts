@@ -1,0 +1,68 @@
+import { and, sql, type SQL } from 'drizzle-orm';
+
+import type { EnvGroup, EnvGroupInput } from '@/domain/records/env-group';
+
+import { deleteRecords } from '../records/delete-records';
+import { findRecord, listRecords, matchIfDefined, matchParent } from '../records/read-records';
+import { createRecord, updateRecord } from '../records/write-records';
+import { envGroups, environments } from '../schema';
+import type { SqlExecutor } from '../sql-executor';
+import { assertUniqueName, isSameName } from './unique-name';
+
+export interface EnvGroupFilter {
+  environmentId?: string;
+  projectId?: string;
+}
+
+export function matchEnvGroups({ environmentId, projectId }: EnvGroupFilter): SQL | undefined {
+  const isInProject = matchIfDefined(environments.projectId, projectId);
+  return and(
+    matchIfDefined(envGroups.environmentId, environmentId),
+    matchParent(envGroups.environmentId, 'environment', isInProject),
+  );
+}
+
+export function listEnvGroups(
+  executor: SqlExecutor,
+  filter: EnvGroupFilter = {},
+): Promise<EnvGroup[]> {
+  const orderBy = sql`${envGroups.name} collate nocase, ${envGroups.id}`;
+  return listRecords(executor, 'envGroup', { where: matchEnvGroups(filter), orderBy });
+}
+
+export function findEnvGroup(executor: SqlExecutor, id: string): Promise<EnvGroup | null> {
+  return findRecord(executor, 'envGroup', id);
+}
+
+export function createEnvGroup(executor: SqlExecutor, input: EnvGroupInput): Promise<EnvGroup> {
+  return executor.transaction(async (transaction) => {
+    const group = await createRecord(transaction, 'envGroup', input);
+    assertUniqueName(group, await listEnvGroups(transaction, group));
+    return group;
+  });
+}
+
+/** Matches the name in any letter case. */
+export function findOrCreateEnvGroup(
+  executor: SqlExecutor,
+  input: EnvGroupInput,
+): Promise<EnvGroup> {
+  return executor.transaction(async (transaction) => {
+    const groups = await listEnvGroups(transaction, input);
+    const group = groups.find(({ name }) => isSameName(name, input.name));
+    return group ?? createRecord(transaction, 'envGroup', input);
+  });
+}
+
+export function renameEnvGroup(executor: SqlExecutor, id: string, name: string): Promise<void> {
+  return executor.transaction(async (transaction) => {
+    const { previous, current } = await updateRecord(transaction, 'envGroup', id, { name });
+    if (current.name === previous.name) return;
+    assertUniqueName(current, await listEnvGroups(transaction, current));
+  });
+}
+
+/** Deletes its variables. */
+export function deleteEnvGroup(executor: SqlExecutor, id: string): Promise<void> {
+  return deleteRecords(executor, 'envGroup', [id]);
+}

@@ -1,0 +1,12 @@
+export type Enqueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs its tasks one at a time, in the order of the calls. */
+export function createSerialQueue(): Enqueue {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = lastTask.then(task);
+    // The caller receives the rejection through `result`.
+    lastTask = result.catch(() => undefined);
+    return result;
+  };
+}
