@@ -9,7 +9,7 @@ import { summarizeSpend } from './summarize-spend';
 
 function buildSource(projectId: string, id: string, category: ServiceCategory) {
   const service = { id, name: id, category, iconKey: null, isCustom: false };
-  return { projectId, projectName: projectId, projectLogoUri: null, service };
+  return { project: { id: projectId, name: projectId, logoUri: null }, service };
 }
 
 const sources = new Map([

@@ -1,5 +1,6 @@
 import type { CatalogService } from '../catalog/catalog';
 import { getMonth, type DateRange } from '../dates/calendar-date';
+import type { Project } from '../records/project';
 import {
   createEmptyGroup,
   groupByCurrency,
@@ -15,9 +16,7 @@ export type BreakdownDimension = (typeof BREAKDOWN_DIMENSIONS)[number];
 
 /** The project service that a charge belongs to. */
 export interface ChargeSource {
-  projectId: string;
-  projectName: string;
-  projectLogoUri: string | null;
+  project: Pick<Project, 'id' | 'name' | 'logoUri'>;
   service: CatalogService;
 }
 
@@ -49,7 +48,7 @@ export interface CostReport {
 /** A service is grouped by catalog entry, so one row covers its use in every project. */
 export function getBreakdownKey(source: ChargeSource | undefined, dimension: BreakdownDimension) {
   if (!source) return '';
-  if (dimension === 'project') return source.projectId;
+  if (dimension === 'project') return source.project.id;
   return dimension === 'service' ? source.service.id : source.service.category;
 }
 

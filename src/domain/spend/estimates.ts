@@ -1,3 +1,4 @@
+import { groupBy } from '../group-by';
 import { createOccurrenceSequence } from './occurrences';
 import { getPlanAmount } from './plan-prices';
 import type { Charge, SpendPayment, SpendPlan } from './spend-types';
@@ -7,18 +8,13 @@ export type PaidDatesLookup = (plan: SpendPlan) => ReadonlySet<string>;
 
 /** A payment of kind "payment" replaces the estimate of the period in which it is dated. */
 export function indexPaidDates(payments: readonly SpendPayment[]): PaidDatesLookup {
-  const paymentDatesByPlanId = new Map<string, string[]>();
-  for (const { planId, kind, paidOn } of payments) {
-    if (!planId || kind !== 'payment') continue;
-    const paymentDates = paymentDatesByPlanId.get(planId);
-    if (paymentDates) paymentDates.push(paidOn);
-    else paymentDatesByPlanId.set(planId, [paidOn]);
-  }
+  const planPayments = payments.filter(({ kind }) => kind === 'payment');
+  const paymentsByPlanId = groupBy(planPayments, ({ planId }) => planId);
 
   return (plan) => {
     const sequence = createOccurrenceSequence(plan);
-    const paymentDates = paymentDatesByPlanId.get(plan.id) ?? [];
-    return new Set(paymentDates.map((paidOn) => sequence.getDate(sequence.findIndex(paidOn))));
+    const ownPayments = paymentsByPlanId.get(plan.id) ?? [];
+    return new Set(ownPayments.map(({ paidOn }) => sequence.getDate(sequence.findIndex(paidOn))));
   };
 }
 

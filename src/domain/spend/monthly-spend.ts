@@ -1,12 +1,13 @@
 import { isInRange } from '../dates/calendar-date';
+import { groupBy } from '../group-by';
 import { sumByCurrency, type TotalsByCurrency } from '../money/money';
+import type { PlanPeriod } from '../records/plan';
 import { isPlanActive } from './occurrences';
 import { getPlanAmount } from './plan-prices';
 import { getUsageRange } from './spend-ranges';
-import type { BillingPeriod } from './spend-types';
 import type { SpendInput } from './summarize-spend';
 
-const PERIODS_PER_YEAR: Record<BillingPeriod, number> = {
+const PERIODS_PER_YEAR: Record<PlanPeriod, number> = {
   week: 52,
   month: 12,
   quarter: 4,
@@ -43,4 +44,24 @@ export function computeMonthlySpend({ plans, payments, today }: SpendInput): Mon
     plansByCurrency: sumByCurrency(monthlyAmounts),
     usageByCurrency: sumByCurrency(usage),
   };
+}
+
+/** Computes the monthly spend of each group of services, such as a project's. */
+export function computeMonthlyTotalsByKey(
+  { plans, payments, today }: SpendInput,
+  getKey: (projectServiceId: string) => string,
+): Map<string, TotalsByCurrency> {
+  const plansByKey = groupBy(plans, ({ projectServiceId }) => getKey(projectServiceId));
+  const paymentsByKey = groupBy(payments, ({ projectServiceId }) => getKey(projectServiceId));
+
+  const totalsByKey = new Map<string, TotalsByCurrency>();
+  for (const key of new Set([...plansByKey.keys(), ...paymentsByKey.keys()])) {
+    const input = {
+      plans: plansByKey.get(key) ?? [],
+      payments: paymentsByKey.get(key) ?? [],
+      today,
+    };
+    totalsByKey.set(key, computeMonthlySpend(input).totalsByCurrency);
+  }
+  return totalsByKey;
 }

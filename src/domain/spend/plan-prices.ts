@@ -1,5 +1,6 @@
 import { compareDates } from '../dates/calendar-date';
-import type { PlanPrices, PriceChange } from './spend-types';
+import type { PriceChange } from '../records/plan';
+import type { PlanPrices } from './spend-types';
 
 /** Returns the price in effect on `date`. `priceChanges` may be in any order. */
 export function getPlanAmount(plan: PlanPrices, date: string): number {

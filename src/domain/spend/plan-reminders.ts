@@ -1,7 +1,8 @@
 import { addDays, addMonths } from '../dates/calendar-date';
+import type { PlanPeriod } from '../records/plan';
 import { createEstimate, indexPaidDates } from './estimates';
 import { listOccurrences } from './occurrences';
-import type { BillingPeriod, Charge, SpendPayment, SpendPlan } from './spend-types';
+import type { Charge, SpendPayment, SpendPlan } from './spend-types';
 
 /** Reminders are listed this far ahead so that they keep arriving while the app stays closed. */
 const REMINDER_HORIZON_MONTHS = 12;
@@ -16,7 +17,7 @@ export interface PlanReminder<Plan> {
   remindOn: string;
 }
 
-export function getDefaultRemindDays(period: BillingPeriod): number {
+export function getDefaultRemindDays(period: PlanPeriod): number {
   return period === 'year' ? 30 : 3;
 }
 

@@ -1,14 +1,9 @@
 import type { Money } from '../money/money';
-
-export type BillingPeriod = 'week' | 'month' | 'quarter' | 'year';
-
-export interface PriceChange {
-  effectiveDate: string;
-  amountMinor: number;
-}
+import type { PaymentKind } from '../records/payment';
+import type { PlanPeriod, PriceChange } from '../records/plan';
 
 export interface PlanSchedule {
-  period: BillingPeriod;
+  period: PlanPeriod;
   startDate: string;
   endDate?: string | null;
 }
@@ -32,7 +27,7 @@ export interface SpendPayment extends Money {
   planId?: string | null;
   projectServiceId: string;
   paidOn: string;
-  kind: 'payment' | 'purchase' | 'usage';
+  kind: PaymentKind;
 }
 
 /** An item that counts toward a total: a logged payment, or a plan's unpaid occurrence. */

@@ -1,4 +1,5 @@
 import { getEarlierDate, isInRange, type DateRange } from '../dates/calendar-date';
+import { groupBy } from '../group-by';
 import { sumByCurrency, type TotalsByCurrency } from '../money/money';
 import { createEstimate, createPaidCharge, indexPaidDates } from './estimates';
 import { listOccurrences } from './occurrences';
@@ -50,11 +51,6 @@ export function summarizeSpend({
 
 /** Sorts only the distinct dates, because a comparator call per charge is slow without a JIT. */
 function sortByDate(charges: readonly Charge[]): Charge[] {
-  const chargesByDate = new Map<string, Charge[]>();
-  for (const charge of charges) {
-    const sameDayCharges = chargesByDate.get(charge.date);
-    if (sameDayCharges) sameDayCharges.push(charge);
-    else chargesByDate.set(charge.date, [charge]);
-  }
+  const chargesByDate = groupBy(charges, ({ date }) => date);
   return [...chargesByDate.keys()].sort().flatMap((date) => chargesByDate.get(date) ?? []);
 }

@@ -1,0 +1,55 @@
+import { and, between, eq, isNotNull, or, sql } from 'drizzle-orm';
+
+import type { DateRange } from '@/domain/dates/calendar-date';
+import type { Payment } from '@/domain/records/payment';
+import { getReplacementRange } from '@/domain/spend/spend-ranges';
+
+import { queryJsonArray } from '../records/json-sql';
+import { isVisible, listRecords, matchIfDefined, matchParent } from '../records/read-records';
+import type { PlanFilter } from '../repositories/plans';
+import { payments, plans, projectServices } from '../schema';
+import type { SqlExecutor } from '../sql-executor';
+
+interface SpendPaymentFilter extends PlanFilter {
+  /** Every payment dated in this range is listed. */
+  range: DateRange;
+  /** So is each payment that can replace an estimate dated in one of these ranges. */
+  estimateRanges: readonly DateRange[];
+}
+
+/** Lists only the payments that a total depends on, so older history costs no time. */
+export function listSpendPayments(
+  executor: SqlExecutor,
+  { range, estimateRanges, projectId, projectServiceId }: SpendPaymentFilter,
+): Promise<Payment[]> {
+  const isDatedIn = ({ start, end }: DateRange) => between(payments.paidOn, start, end);
+  const replacementConditions = estimateRanges.map((estimateRange) =>
+    and(
+      eq(payments.kind, 'payment'),
+      isNotNull(payments.planId),
+      isDatedIn(getReplacementRange(estimateRange)),
+    ),
+  );
+  const isInProject = matchIfDefined(projectServices.projectId, projectId);
+  return listRecords(executor, 'payment', {
+    where: and(
+      or(isDatedIn(range), ...replacementConditions),
+      matchIfDefined(payments.projectServiceId, projectServiceId),
+      matchParent(payments.projectServiceId, 'projectService', isInProject),
+    ),
+  });
+}
+
+/** Lists the currencies of all plans and payments, the most recently saved first. */
+export function listUsedCurrencies(executor: SqlExecutor): Promise<string[]> {
+  return queryJsonArray(
+    executor,
+    sql`select json_group_array(currency order by usedAt desc, currency) from (
+      select currency, max(updatedAt) as usedAt from (
+        select currency, updatedAt from ${plans} where ${isVisible('plan')}
+        union all
+        select currency, updatedAt from ${payments} where ${isVisible('payment')}
+      ) group by currency
+    )`,
+  );
+}

@@ -1,0 +1,14 @@
+/** Like `Map.groupBy`. Groups, and the items in each, keep the order of `items`. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const itemsByKey = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = itemsByKey.get(key);
+    if (group) group.push(item);
+    else itemsByKey.set(key, [item]);
+  }
+  return itemsByKey;
+}
