@@ -1,0 +1,35 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+
+import { useSettings } from '@/db/use-settings';
+import { useDependencies } from '@/platform/dependencies-context';
+
+import { LockContext } from './lock-context';
+import { getLockScope, type LockScope } from './lock-scope';
+import { createLockStore } from './lock-store';
+
+/** Locks when the user leaves the app or the unlocked screens. Mount it inside the router. */
+export function LockProvider({ children }: { children: ReactNode }) {
+  const { appPresence, authentication } = useDependencies();
+  const [store] = useState(() => createLockStore(authentication));
+  const settings = useSettings();
+  const pathname = usePathname();
+  const scopeRef = useRef<LockScope>(null);
+
+  useLayoutEffect(() => {
+    const previousScope = scopeRef.current;
+    scopeRef.current = getLockScope(pathname, previousScope);
+    if (previousScope !== null && previousScope !== scopeRef.current) store.getState().lock();
+  }, [pathname, store]);
+
+  useEffect(
+    () =>
+      appPresence.subscribe((isPresent) => {
+        if (!isPresent) store.getState().lock();
+      }),
+    [appPresence, store],
+  );
+
+  const value = useMemo(() => ({ store, settings }), [store, settings]);
+  return <LockContext value={value}>{children}</LockContext>;
+}
