@@ -1,0 +1,1 @@
+export { UnmatchedRouteScreen as default } from '@/ui/screens/unmatched-route-screen';

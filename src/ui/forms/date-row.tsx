@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import { Row } from '../lists/row';
+import { IconButton } from '../primitives/icon-button';
+import { PressableScale } from '../primitives/pressable-scale';
+import { useSystemControls } from '../system-controls/system-controls';
+import { FieldError } from './field-error';
+import { ValuePill } from './value-pill';
+
+interface DateRowProps {
+  label: string;
+  /** A `YYYY-MM-DD` date. */
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+  onClear?: () => void;
+}
+
+export function DateRow({ label, value, onChange, error, onClear }: DateRowProps) {
+  const { DatePicker } = useSystemControls();
+  return (
+    <View>
+      <Row
+        title={label}
+        trailing={
+          <>
+            {onClear && (
+              <IconButton
+                label={`Clear ${label}`}
+                icon="cancel"
+                color="secondaryText"
+                onPress={onClear}
+              />
+            )}
+            <DatePicker label={label} value={value} onChange={onChange} hasError={Boolean(error)} />
+          </>
+        }
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+interface OptionalDateRowProps {
+  label: string;
+  value: string | null;
+  onChange: (value: string | null) => void;
+  error?: string;
+  /** Shown while `value` is null. */
+  emptyText: string;
+  /** The date that the row takes when the user adds one. */
+  initialDate: string;
+}
+
+export function OptionalDateRow({
+  value,
+  emptyText,
+  initialDate,
+  ...rowProps
+}: OptionalDateRowProps) {
+  const { label, onChange } = rowProps;
+  if (value !== null) return <DateRow {...rowProps} value={value} onClear={() => onChange(null)} />;
+  return (
+    <Row
+      title={label}
+      trailing={
+        <PressableScale aria-label={`${label}: ${emptyText}`} onPress={() => onChange(initialDate)}>
+          <ValuePill text={emptyText} color="secondaryText" />
+        </PressableScale>
+      }
+    />
+  );
+}

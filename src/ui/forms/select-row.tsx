@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getSelectedLabel, toMenuItems, type ChoiceProps } from '../controls/choice';
+import { Menu } from '../controls/menu';
+import { Row } from '../lists/row';
+import { SystemIcon } from '../primitives/system-icon';
+import { Text } from '../primitives/text';
+import { sizes, spacing } from '../theme/tokens';
+import { FieldError } from './field-error';
+
+/** Selects one of a few options from a menu. A long list needs `PickerRow`. */
+export function SelectRow<Value>(props: ChoiceProps<Value> & { error?: string }) {
+  const selectedLabel = getSelectedLabel(props) || 'Choose';
+  return (
+    <View>
+      <Row
+        title={props.label}
+        trailing={
+          <Menu label={`${props.label}: ${selectedLabel}`} items={toMenuItems(props)}>
+            <View style={styles.trigger}>
+              <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+                {selectedLabel}
+              </Text>
+              <SystemIcon name="unfold" color="secondaryText" size={sizes.smallIcon} />
+            </View>
+          </Menu>
+        }
+      />
+      <FieldError message={props.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  trigger: {
+    minHeight: sizes.touchTarget,
+    minWidth: 96,
+    maxWidth: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,130 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { MoreMenu } from '../controls/menu';
+import { Badge, type BadgeProps } from '../primitives/badge';
+import type { IconName } from '../primitives/icon-symbols';
+import { IconTile } from '../primitives/icon-tile';
+import { SystemIcon } from '../primitives/system-icon';
+import { Text } from '../primitives/text';
+import type { MenuItem } from '../system-controls/system-controls';
+import { opacities, sizes, spacing, type TileColor } from '../theme/tokens';
+import { useColors } from '../theme/use-colors';
+import { useIsLargeText } from '../theme/use-is-large-text';
+import { RowFrame } from './row-frame';
+
+export interface RowProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** `accent` for a row that performs an action, `error` for a destructive one. */
+  titleColor?: 'text' | 'secondaryText' | 'accent' | 'error';
+  isMonospace?: boolean;
+  icon?: IconName;
+  iconColor?: TileColor;
+  /** A logo or avatar, instead of `icon`. */
+  leading?: ReactNode;
+  value?: string;
+  badge?: BadgeProps;
+  /** Must not be pressable when the row has `onPress`. */
+  trailing?: ReactNode;
+  /** Only for a row that navigates. */
+  hasChevron?: boolean;
+  /** Makes the row a checkbox, or a radio button with `selectionRole`. */
+  isSelected?: boolean;
+  selectionRole?: 'checkbox' | 'radio';
+  isHighlighted?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+  /** Adds a menu button, labeled "Actions for <title>", at the trailing edge. */
+  menuItems?: readonly MenuItem[];
+  /** Replaces the row's text for screen readers. */
+  accessibilityLabel?: string;
+}
+
+function RowContent(props: RowProps) {
+  const { title, subtitle, titleColor, isMonospace, icon, value, badge } = props;
+  const isLargeText = useIsLargeText();
+  return (
+    <RowFrame leading={icon ? <IconTile icon={icon} color={props.iconColor} /> : props.leading}>
+      <View style={[styles.body, isLargeText && styles.stackedBody]}>
+        <View style={styles.titles}>
+          <Text
+            variant={isMonospace ? 'label' : 'body'}
+            color={titleColor}
+            isMonospace={isMonospace}
+            numberOfLines={isLargeText ? undefined : 2}
+          >
+            {title}
+          </Text>
+          {typeof subtitle === 'string' && subtitle !== '' && (
+            <Text variant="footnote" color="secondaryText">
+              {subtitle}
+            </Text>
+          )}
+          {typeof subtitle !== 'string' && subtitle}
+        </View>
+        {value !== undefined && (
+          <Text color="secondaryText" isTabular style={!isLargeText && styles.value}>
+            {value}
+          </Text>
+        )}
+        {badge && <Badge {...badge} />}
+      </View>
+      {props.trailing}
+      {props.isSelected && <SystemIcon name="check" color="accent" />}
+      {props.hasChevron && (
+        <SystemIcon name="chevronRight" color="outline" size={sizes.smallIcon} />
+      )}
+      {props.menuItems && <View style={styles.menuSpacer} />}
+    </RowFrame>
+  );
+}
+
+export function Row(props: RowProps) {
+  const { onPress, isSelected, selectionRole = 'checkbox', isDisabled, menuItems } = props;
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        props.isHighlighted && { backgroundColor: colors.accentSurface },
+        isDisabled && styles.disabled,
+      ]}
+    >
+      {onPress ? (
+        <Pressable
+          role={isSelected === undefined ? 'button' : selectionRole}
+          aria-label={props.accessibilityLabel}
+          aria-checked={isSelected}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={({ pressed }) => pressed && { backgroundColor: colors.fill }}
+        >
+          <RowContent {...props} />
+        </Pressable>
+      ) : (
+        <RowContent {...props} />
+      )}
+      {menuItems && (
+        <View style={styles.menu}>
+          <MoreMenu label={`Actions for ${props.title}`} items={menuItems} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  stackedBody: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  value: { maxWidth: '60%', textAlign: 'right' },
+  disabled: { opacity: opacities.disabled },
+  menuSpacer: { width: spacing.xl },
+  menu: { position: 'absolute', top: 0, bottom: 0, right: spacing.xs, justifyContent: 'center' },
+});
