@@ -1,9 +1,9 @@
 import { createEmitter } from '@/platform/emitter';
+import { createSerialQueue } from '@/platform/serial-queue';
 import type { SqlDriver } from '@/platform/sql/sql-driver';
 import type { Unsubscribe } from '@/platform/unsubscribe';
 
 import type * as schema from './schema';
-import { createSerialQueue } from './serial-queue';
 import { createOrm, type RunStatement, type SqlExecutor, type WriteContext } from './sql-executor';
 
 export type TableName = keyof typeof schema;

@@ -16,12 +16,12 @@ const syncColumns = {
   isPending: integer({ mode: 'boolean' }).notNull(),
 };
 
-function createIndexes(tableName: string, ...parentColumns: SQLiteColumn[]) {
+function createIndexes(tableName: string, ...columns: SQLiteColumn[]) {
   return [
     index(`${tableName}_pending`)
       .on(sql`id`)
       .where(sql`isPending = 1`),
-    ...parentColumns.map((column) => index(`${tableName}_${column.name}`).on(column)),
+    ...columns.map((column) => index(`${tableName}_${column.name}`).on(column)),
   ];
 }
 
@@ -78,7 +78,12 @@ export const environments = sqliteTable(
 
 export const envGroups = sqliteTable(
   'envGroups',
-  { ...syncColumns, environmentId: text().notNull(), name: text().notNull() },
+  {
+    ...syncColumns,
+    environmentId: text().notNull(),
+    name: text().notNull(),
+    order: integer().notNull(),
+  },
   (table) => createIndexes('envGroups', table.environmentId),
 );
 
@@ -178,7 +183,7 @@ export const payments = sqliteTable(
     kind: text().notNull(),
     note: text().notNull(),
   },
-  (table) => createIndexes('payments', table.projectServiceId),
+  (table) => createIndexes('payments', table.projectServiceId, table.planId, table.paidOn),
 );
 
 /** At most one row, with `id` 1. No row means the defaults. */
@@ -205,6 +210,12 @@ export const pairingTokens = sqliteTable('pairingTokens', {
   tokenHash: text().primaryKey(),
   expiresAt: integer().notNull(),
   used: integer({ mode: 'boolean' }).notNull(),
+});
+
+export const mcpIdempotencyKeys = sqliteTable('mcpIdempotencyKeys', {
+  key: text().primaryKey(),
+  argumentsHash: text().notNull(),
+  resultJson: text().notNull(),
 });
 
 /** At most one row, with `id` 1: the account that this database syncs with. It survives sign-out. */

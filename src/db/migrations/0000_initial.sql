@@ -63,7 +63,8 @@ CREATE TABLE `envGroups` (
 	`deletedAt` integer,
 	`isPending` integer NOT NULL,
 	`environmentId` text NOT NULL,
-	`name` text NOT NULL
+	`name` text NOT NULL,
+	`order` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `envGroups_pending` ON `envGroups` (id) WHERE isPending = 1;--> statement-breakpoint
@@ -106,6 +107,12 @@ CREATE TABLE `mcpClients` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `mcpClients_tokenHash_unique` ON `mcpClients` (`tokenHash`);--> statement-breakpoint
+CREATE TABLE `mcpIdempotencyKeys` (
+	`key` text PRIMARY KEY NOT NULL,
+	`argumentsHash` text NOT NULL,
+	`resultJson` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `pairingTokens` (
 	`tokenHash` text PRIMARY KEY NOT NULL,
 	`expiresAt` integer NOT NULL,
@@ -129,6 +136,8 @@ CREATE TABLE `payments` (
 --> statement-breakpoint
 CREATE INDEX `payments_pending` ON `payments` (id) WHERE isPending = 1;--> statement-breakpoint
 CREATE INDEX `payments_projectServiceId` ON `payments` (`projectServiceId`);--> statement-breakpoint
+CREATE INDEX `payments_planId` ON `payments` (`planId`);--> statement-breakpoint
+CREATE INDEX `payments_paidOn` ON `payments` (`paidOn`);--> statement-breakpoint
 CREATE TABLE `plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

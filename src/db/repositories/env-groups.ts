@@ -4,7 +4,7 @@ import type { EnvGroup, EnvGroupInput } from '@/domain/records/env-group';
 
 import { deleteRecords } from '../records/delete-records';
 import { findRecord, listRecords, matchIfDefined, matchParent } from '../records/read-records';
-import { createRecord, updateRecord } from '../records/write-records';
+import { createRecord, updateRecord, updateRecords } from '../records/write-records';
 import { envGroups, environments } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 import { assertUniqueName, isSameName } from './unique-name';
@@ -26,7 +26,7 @@ export function listEnvGroups(
   executor: SqlExecutor,
   filter: EnvGroupFilter = {},
 ): Promise<EnvGroup[]> {
-  const orderBy = sql`${envGroups.name} collate nocase, ${envGroups.id}`;
+  const orderBy = sql`${envGroups.order}, ${envGroups.name} collate nocase, ${envGroups.id}`;
   return listRecords(executor, 'envGroup', { where: matchEnvGroups(filter), orderBy });
 }
 
@@ -34,10 +34,13 @@ export function findEnvGroup(executor: SqlExecutor, id: string): Promise<EnvGrou
   return findRecord(executor, 'envGroup', id);
 }
 
+/** Adds a group after the environment's last one. */
 export function createEnvGroup(executor: SqlExecutor, input: EnvGroupInput): Promise<EnvGroup> {
   return executor.transaction(async (transaction) => {
-    const group = await createRecord(transaction, 'envGroup', input);
-    assertUniqueName(group, await listEnvGroups(transaction, group));
+    const siblings = await listEnvGroups(transaction, input);
+    const order = (siblings.at(-1)?.order ?? -1) + 1;
+    const group = await createRecord(transaction, 'envGroup', { ...input, order });
+    assertUniqueName(group, siblings);
     return group;
   });
 }
@@ -50,7 +53,7 @@ export function findOrCreateEnvGroup(
   return executor.transaction(async (transaction) => {
     const groups = await listEnvGroups(transaction, input);
     const group = groups.find(({ name }) => isSameName(name, input.name));
-    return group ?? createRecord(transaction, 'envGroup', input);
+    return group ?? createEnvGroup(transaction, input);
   });
 }
 
@@ -60,6 +63,14 @@ export function renameEnvGroup(executor: SqlExecutor, id: string, name: string):
     if (current.name === previous.name) return;
     assertUniqueName(current, await listEnvGroups(transaction, current));
   });
+}
+
+export async function reorderEnvGroups(
+  executor: SqlExecutor,
+  orderedIds: readonly string[],
+): Promise<void> {
+  const updates = orderedIds.map((id, order) => ({ id, changes: { order } }));
+  await updateRecords(executor, 'envGroup', updates);
 }
 
 /** Deletes its variables. */

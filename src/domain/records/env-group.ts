@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { createNameSchema, createReferenceSchema, type RecordMetadata } from './fields';
 
-export const envGroupSchema = z.object({
+export const envGroupInputSchema = z.object({
   environmentId: createReferenceSchema('Choose an environment.'),
   name: createNameSchema(),
 });
 
-export type EnvGroupInput = z.input<typeof envGroupSchema>;
-export type EnvGroup = z.output<typeof envGroupSchema> & RecordMetadata;
+export const envGroupDataSchema = envGroupInputSchema.extend({ order: z.int().default(0) });
+
+export type EnvGroupInput = z.input<typeof envGroupInputSchema>;
+export type EnvGroup = z.output<typeof envGroupDataSchema> & RecordMetadata;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isCalendarDate } from '../dates/calendar-date';
 import { MAX_AMOUNT_MINOR } from '../money/currencies';
 
 export const MAX_VALUE_LENGTH = 65_536;
@@ -48,7 +49,9 @@ export function createReferenceSchema(message: string) {
 export const idSchema = z.string().regex(UUID_PATTERN);
 export const optionalReferenceSchema = idSchema.nullable().default(null);
 export const instantSchema = z.int().min(0);
-export const calendarDateSchema = z.iso.date('Choose a valid date.');
+export const calendarDateSchema = z
+  .string('Choose a date.')
+  .refine(isCalendarDate, 'Choose a valid date.');
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency.');
 
 export const amountMinorSchema = z

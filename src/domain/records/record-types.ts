@@ -4,7 +4,7 @@ import { customServiceSchema } from './catalog-service';
 import { connectionSchema } from './connection';
 import { credentialDataSchema } from './credential';
 import { credentialValueSchema } from './credential-value';
-import { envGroupSchema } from './env-group';
+import { envGroupDataSchema } from './env-group';
 import { environmentDataSchema } from './environment';
 import type { RecordMetadata } from './fields';
 import { instanceSchema } from './instance';
@@ -37,7 +37,7 @@ export const RECORD_SCHEMAS = {
   catalogService: customServiceSchema,
   projectService: projectServiceDataSchema,
   environment: environmentDataSchema,
-  envGroup: envGroupSchema,
+  envGroup: envGroupDataSchema,
   credential: credentialDataSchema,
   credentialValue: credentialValueSchema,
   variable: variableSchema,
