@@ -1,0 +1,6 @@
+import type { Variable } from '../records/variable';
+
+/** True for a variable whose value is, or was, in a credential. */
+export function isLinkedVariable(variable: Variable): boolean {
+  return variable.credentialId !== null || variable.hasMissingCredential;
+}
