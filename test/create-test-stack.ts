@@ -1,8 +1,10 @@
+import { insertCredentials } from '@/db/repositories/credentials';
 import { createEnvGroup } from '@/db/repositories/env-groups';
 import { createEnvironment } from '@/db/repositories/environments';
 import { attachServices } from '@/db/repositories/project-services';
 import { insertProject } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
+import type { CredentialInput } from '@/domain/records/credential';
 
 /** Saves a project with one service, one environment and one group, and returns their IDs. */
 export async function createTestStack(executor: SqlExecutor, name = 'Acme') {
@@ -15,4 +17,24 @@ export async function createTestStack(executor: SqlExecutor, name = 'Acme') {
   });
   const { id: envGroupId } = await createEnvGroup(executor, { environmentId, name: 'general' });
   return { projectId, projectServiceId: service.id, environmentId, envGroupId };
+}
+
+/** Valid to store, but no key decrypts it. */
+export const TEST_ENCRYPTED_VALUE = {
+  keyId: 'test',
+  cipherText: 'AAAA',
+  iv: 'AAAA',
+  authTag: 'AAAA',
+};
+
+/** Saves a credential that holds `TEST_ENCRYPTED_VALUE`, and returns its ID. */
+export async function insertTestCredential(
+  executor: SqlExecutor,
+  fields: Partial<CredentialInput> = {},
+) {
+  const id = executor.createUuid();
+  await insertCredentials(executor, [
+    { id, name: 'API key', encryptedValue: TEST_ENCRYPTED_VALUE, ...fields },
+  ]);
+  return id;
 }

@@ -212,12 +212,6 @@ export const pairingTokens = sqliteTable('pairingTokens', {
   used: integer({ mode: 'boolean' }).notNull(),
 });
 
-export const mcpIdempotencyKeys = sqliteTable('mcpIdempotencyKeys', {
-  key: text().primaryKey(),
-  argumentsHash: text().notNull(),
-  resultJson: text().notNull(),
-});
-
 /** At most one row, with `id` 1: the account that this database syncs with. It survives sign-out. */
 export const syncState = sqliteTable('syncState', {
   id: integer().primaryKey(),

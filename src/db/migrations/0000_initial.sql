@@ -107,12 +107,6 @@ CREATE TABLE `mcpClients` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `mcpClients_tokenHash_unique` ON `mcpClients` (`tokenHash`);--> statement-breakpoint
-CREATE TABLE `mcpIdempotencyKeys` (
-	`key` text PRIMARY KEY NOT NULL,
-	`argumentsHash` text NOT NULL,
-	`resultJson` text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE `pairingTokens` (
 	`tokenHash` text PRIMARY KEY NOT NULL,
 	`expiresAt` integer NOT NULL,
