@@ -17,7 +17,8 @@ export type ProjectEntry = NamedRecord & {
 /** `id` is the project service's, and `name` is its catalog entry's. */
 export type ServiceEntry = NamedRecord & InProject & { kind: 'service'; service: CatalogService };
 
-export type InstanceEntry = NamedRecord & InEnvironment & { kind: 'instance' };
+export type InstanceEntry = NamedRecord &
+  InEnvironment & { kind: 'instance'; service: CatalogService | null };
 
 /** `name` is the variable's key. A reference is null when its record no longer exists. */
 export type VariableEntry = NamedRecord &

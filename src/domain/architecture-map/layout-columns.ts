@@ -1,0 +1,57 @@
+import { groupBy } from '../group-by';
+import { COLUMN_WIDTH, GUTTER_PADDING, MIN_LANE_WIDTH } from './map-metrics';
+import type { GutterSegment } from './plan-routes';
+
+export type ColumnLayout = {
+  columnXs: number[];
+  segmentXs: Map<GutterSegment, number>;
+  width: number;
+};
+
+type Interval = { segment: GutterSegment; minLevel: number; maxLevel: number };
+
+/** Computes every x coordinate. A gutter widens to hold its lanes, and a lane its labels. */
+export function layoutColumns(columnCount: number, segments: GutterSegment[]): ColumnLayout {
+  const segmentsByGutter = groupBy(segments, ({ gutterIndex }) => gutterIndex);
+  const columnXs: number[] = [];
+  const segmentXs = new Map<GutterSegment, number>();
+  let x = 0;
+
+  for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
+    columnXs.push(x);
+    x += COLUMN_WIDTH;
+
+    const lanes = assignLanes(segmentsByGutter.get(columnIndex) ?? []);
+    if (lanes.length === 0 && columnIndex === columnCount - 1) break;
+
+    x += GUTTER_PADDING;
+    for (const lane of lanes) {
+      const laneWidth = Math.max(MIN_LANE_WIDTH, ...lane.map(({ segment }) => segment.labelWidth));
+      for (const { segment } of lane) segmentXs.set(segment, x + laneWidth / 2);
+      x += laneWidth;
+    }
+    x += GUTTER_PADDING + (lanes.length === 0 ? MIN_LANE_WIDTH : 0);
+  }
+  return { columnXs, segmentXs, width: x };
+}
+
+/** First-fit interval packing. Short segments go first, so that longer ones pass around them. */
+function assignLanes(segments: GutterSegment[]): Interval[][] {
+  const intervals = segments
+    .map((segment) => ({
+      segment,
+      minLevel: Math.min(segment.start.level, segment.end.level),
+      maxLevel: Math.max(segment.start.level, segment.end.level),
+    }))
+    .sort((first, second) => first.maxLevel - first.minLevel - (second.maxLevel - second.minLevel));
+
+  const lanes: Interval[][] = [];
+  for (const interval of intervals) {
+    const isDisjoint = ({ minLevel, maxLevel }: Interval) =>
+      maxLevel < interval.minLevel || minLevel > interval.maxLevel;
+    const freeLane = lanes.find((lane) => lane.every(isDisjoint));
+    if (freeLane) freeLane.push(interval);
+    else lanes.push([interval]);
+  }
+  return lanes;
+}

@@ -1,0 +1,60 @@
+import {
+  clampViewport,
+  getFitViewport,
+  getInitialViewport,
+  toMapPoint,
+  zoomViewport,
+} from './viewport';
+
+const frame = { x: 10, y: 20, width: 400, height: 600 };
+const largeMap = { width: 800, height: 2400 };
+const origin = { x: 0, y: 0 };
+
+describe('getFitViewport', () => {
+  it('shrinks and centers a large map', () => {
+    expect(getFitViewport(largeMap, frame)).toEqual({ x: 110, y: 20, scale: 0.25 });
+  });
+
+  it('does not enlarge a small map', () => {
+    expect(getFitViewport({ width: 200, height: 100 }, frame)).toEqual({ x: 110, y: 20, scale: 1 });
+  });
+});
+
+describe('getInitialViewport', () => {
+  it('shows the top left of a large map at a legible scale', () => {
+    expect(getInitialViewport(largeMap, frame, 1)).toEqual({ x: 10, y: 20, scale: 0.8 });
+  });
+
+  it('multiplies the scale by fontScale', () => {
+    expect(getInitialViewport(largeMap, frame, 2).scale).toBe(1.6);
+  });
+});
+
+describe('zoomViewport', () => {
+  const viewport = { x: -100, y: -200, scale: 1 };
+
+  it('keeps the map point under the focal point stationary', () => {
+    const focalPoint = { x: 150, y: 300 };
+
+    const zoomedViewport = zoomViewport(viewport, { factor: 2, focalPoint }, largeMap, frame);
+
+    expect(toMapPoint(focalPoint, zoomedViewport)).toEqual({ x: 250, y: 500 });
+  });
+
+  it.each([
+    [100, 3],
+    [0.01, 0.25],
+  ])('limits a factor of %d to a scale of %d', (factor, expectedScale) => {
+    const zoom = { factor, focalPoint: origin };
+
+    expect(zoomViewport(viewport, zoom, largeMap, frame).scale).toBe(expectedScale);
+  });
+});
+
+describe('clampViewport', () => {
+  it('stops an edge of the map at the center of the frame', () => {
+    const viewport = clampViewport({ x: 9000, y: -9000, scale: 1 }, largeMap, frame);
+
+    expect(viewport).toEqual({ x: 210, y: -2080, scale: 1 });
+  });
+});
