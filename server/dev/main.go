@@ -8,6 +8,7 @@ import (
 	"errors"
 	"flag"
 	"fmt"
+	"io"
 	"log/slog"
 	"net"
 	"os"
@@ -35,7 +36,7 @@ func main() {
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, *isTemporary)
+	err := run(ctx, *isTemporary, os.Stdout)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -43,7 +44,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, isTemporary bool) (err error) {
+func run(ctx context.Context, isTemporary bool, output io.Writer) (err error) {
 	databaseURL, dropDatabase, err := selectDatabase(ctx, isTemporary)
 	if err != nil {
 		return fmt.Errorf("%s\nCause: %w", databaseHelp, err)
@@ -59,7 +60,7 @@ func run(ctx context.Context, isTemporary bool) (err error) {
 	if err != nil {
 		return err
 	}
-	inbox := standin.NewInbox(os.Stdout)
+	inbox := standin.NewInbox(output)
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
 	// Every simulator and test signs in from this machine's address.
 	limits := app.DefaultLimits()
@@ -85,7 +86,7 @@ func run(ctx context.Context, isTemporary bool) (err error) {
 	if err != nil {
 		return fmt.Errorf("%w; set HOST or PORT to use another address", err)
 	}
-	fmt.Printf("Sync server: http://%s\n", listener.Addr())
+	fmt.Fprintf(output, "Sync server: http://%s\n", listener.Addr())
 	go standin.RunPeriodically(ctx, cleanupInterval, logger, instance.RunCleanup)
 	return instance.Serve(ctx, listener)
 }

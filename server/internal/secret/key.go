@@ -18,16 +18,15 @@ const (
 // Key is the root secret.
 type Key []byte
 
-// UnmarshalText parses a hexadecimal key and rejects a short or repetitive one. Its errors never
-// contain the text.
-func (k *Key) UnmarshalText(text []byte) error {
-	decoded, err := hex.DecodeString(string(text))
+// ParseKey decodes a hexadecimal key and rejects a short or repetitive one. Its error never
+// contains the text.
+func ParseKey(text string) (Key, error) {
+	decoded, err := hex.DecodeString(text)
 	distinctCount := len(slices.Compact(slices.Sorted(slices.Values(decoded))))
 	if err != nil || len(decoded) < minKeyBytes || distinctCount < minDistinctBytes {
-		return fmt.Errorf("expected at least %d random bytes in hexadecimal, as from `openssl rand -hex %[1]d`", minKeyBytes)
+		return nil, fmt.Errorf("expected at least %d random bytes in hexadecimal, as from `openssl rand -hex %[1]d`", minKeyBytes)
 	}
-	*k = decoded
-	return nil
+	return decoded, nil
 }
 
 // Derive returns the 32-byte HMAC-SHA256 of parts, for use as a subkey or a keyed hash. The first
