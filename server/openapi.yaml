@@ -611,6 +611,7 @@ components:
       properties:
         environmentId: { $ref: '#/components/schemas/Uuid' }
         name: { $ref: '#/components/schemas/Name' }
+        order: { type: integer, format: int64, minimum: -9007199254740991, maximum: 9007199254740991 }
 
     VariableRecord:
       type: object

@@ -20,7 +20,7 @@ var validDataByType = map[string]object{
 	"catalogService":  {"name": "Queue", "category": "other", "iconKey": nil, "isCustom": true},
 	"projectService":  {"projectId": parentID, "catalogServiceId": "postgresql", "notes": "", "createdAt": 1.0},
 	"environment":     {"projectId": parentID, "name": strings.Repeat("🚀", 80), "order": 0.0},
-	"envGroup":        {"environmentId": parentID, "name": "payments"},
+	"envGroup":        {"environmentId": parentID, "name": "payments", "order": 1.0},
 	"variable":        {"envGroupId": parentID, "key": "_A1", "value": "\\u0000 \"é\"\n<&>\u2028", "credentialId": nil},
 	"instance":        {"environmentId": parentID, "projectServiceId": parentID, "name": "api", "host": nil},
 	"connection":      {"fromInstanceId": parentID, "toInstanceId": parentID},
