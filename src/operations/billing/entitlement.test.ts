@@ -46,6 +46,7 @@ test('grants Pro when a pending purchase is approved', async () => {
 test('asks the store again on resume', async () => {
   const context = await createTestContext({ isPro: true });
   const { appState, billing } = context.dependencies;
+  billing.setEntitlement('free');
   billing.isReachable = false;
   watchEntitlement(context);
   billing.isReachable = true;
@@ -57,6 +58,7 @@ test('asks the store again on resume', async () => {
 test('a refund hides no project', async () => {
   const context = await createTestContext({ isPro: true });
   for (const name of ['A', 'B', 'C']) await insertProject(context.database, { name });
+  context.dependencies.billing.setEntitlement('free');
   watchEntitlement(context);
   expect(await readEntitlement(context)).toBe('free');
   expect(await listProjects(context.database)).toHaveLength(3);

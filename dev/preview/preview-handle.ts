@@ -1,0 +1,17 @@
+import type { OperationContext } from '@/operations/operation-context';
+
+import type { PreviewDependencies } from './preview-dependencies';
+
+/** What the running preview offers to Playwright, as `window.preview`. */
+export interface PreviewHandle {
+  context: OperationContext;
+  dependencies: PreviewDependencies;
+  loadSampleData(): Promise<void>;
+  navigate(path: string): void;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewHandle;
+  }
+}

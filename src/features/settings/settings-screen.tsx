@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+
+import { useSettings } from '@/db/use-settings';
+import { QueryView, Row, Screen, Section } from '@/ui';
+
+import { APP_VERSION } from './app-version';
+
+export function SettingsScreen() {
+  const settings = useSettings();
+  return (
+    <Screen title="Settings" titleStyle="large">
+      <QueryView query={settings}>
+        {({ entitlement }) => (
+          <>
+            <Section>
+              <Row
+                icon="sparkles"
+                iconColor="indigo"
+                title="Stacktally Pro"
+                subtitle="Purchases"
+                value={entitlement === 'pro' ? 'Active' : 'Upgrade'}
+                hasChevron
+                onPress={() => router.push('/sheets/paywall')}
+              />
+            </Section>
+            <Section title="Your data">
+              <Row
+                icon="delete"
+                iconColor="red"
+                title="Wipe Data"
+                titleColor="error"
+                onPress={() => router.push('/sheets/wipe-data')}
+              />
+            </Section>
+            <Section>
+              <Row
+                icon="info"
+                title="Version and licenses"
+                value={APP_VERSION}
+                hasChevron
+                onPress={() => router.push('/settings/about')}
+              />
+            </Section>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
