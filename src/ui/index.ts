@@ -6,6 +6,7 @@ export { SearchField } from './controls/search-field';
 export { SegmentedControl } from './controls/segmented-control';
 export { Banner } from './feedback/banner';
 export { useAlert, useConfirm } from './feedback/dialogs';
+export { QueryRow } from './feedback/query-row';
 export { QueryView } from './feedback/query-view';
 export { SkeletonBlock, SkeletonRows } from './feedback/skeleton';
 export {
