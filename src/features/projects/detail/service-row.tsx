@@ -1,0 +1,31 @@
+import { useRouter } from 'expo-router';
+
+import { SERVICE_CATEGORY_LABELS } from '@/domain/catalog/catalog';
+import { formatCount } from '@/domain/format-count';
+import { ServiceLogo } from '@/features/catalog/service-logo';
+import type { ServiceSummary } from '@/operations/projects/load-project-detail';
+import { useDependencies } from '@/platform/dependencies-context';
+import { Row, sizes } from '@/ui';
+
+import { formatMonthlyTotals } from '../format-monthly-totals';
+
+export function ServiceRow({ summary }: { summary: ServiceSummary }) {
+  const { service, activePlans, monthlyTotals } = summary;
+  const { catalogService } = service;
+  const router = useRouter();
+  const { locale } = useDependencies().localization;
+  const planText =
+    activePlans.length > 1 ? formatCount(activePlans.length, 'plan') : activePlans[0]?.name;
+  return (
+    <Row
+      leading={<ServiceLogo service={catalogService} size={sizes.rowLogo} />}
+      title={catalogService.name}
+      subtitle={[SERVICE_CATEGORY_LABELS[catalogService.category], planText]
+        .filter(Boolean)
+        .join(' · ')}
+      value={formatMonthlyTotals(monthlyTotals, locale) || undefined}
+      hasChevron
+      onPress={() => router.navigate(`/projects/service/${service.id}`)}
+    />
+  );
+}

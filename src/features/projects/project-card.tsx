@@ -1,0 +1,111 @@
+import { useRouter } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount } from '@/domain/format-count';
+import { ServiceLogo } from '@/features/catalog/service-logo';
+import type { ProjectSummary } from '@/operations/projects/load-project-summaries';
+import { useDependencies } from '@/platform/dependencies-context';
+import {
+  Card,
+  PressableScale,
+  radii,
+  sizes,
+  SkeletonBlock,
+  spacing,
+  Text,
+  useIsLargeText,
+} from '@/ui';
+
+import { formatMonthlyTotals } from './format-monthly-totals';
+import { ProjectAvatar } from './project-avatar';
+
+const MAX_LOGO_COUNT = 5;
+const SKELETON_NAME_WIDTHS = ['45%', '60%', '35%'] as const;
+
+export function ProjectCard({ summary }: { summary: ProjectSummary }) {
+  const { project, services, monthlyTotals } = summary;
+  const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const { locale } = useDependencies().localization;
+  const spend = formatMonthlyTotals(monthlyTotals, locale);
+  const serviceCount = formatCount(services.length, 'service');
+  const labelParts = [project.name, project.category, serviceCount, spend && `${spend} per month`];
+
+  return (
+    <PressableScale
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/projects/${project.id}`)}
+    >
+      <Card isPadded>
+        <View style={isLargeText ? styles.stackedLine : styles.line}>
+          <ProjectAvatar project={project} size={sizes.cardLogo} />
+          <View style={styles.titles}>
+            <Text variant="headline" numberOfLines={2}>
+              {project.name}
+            </Text>
+            {project.category !== '' && (
+              <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+                {project.category}
+              </Text>
+            )}
+          </View>
+          <View style={!isLargeText && styles.spend}>
+            {spend !== '' && (
+              <Text variant="headline" isTabular style={!isLargeText && styles.amount}>
+                {spend}
+              </Text>
+            )}
+            <Text variant="footnote" color="secondaryText">
+              {spend === '' ? 'No costs' : 'per month'}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.footer}>
+          {services.length > 0 && (
+            <View aria-hidden style={styles.logos}>
+              {services.slice(0, MAX_LOGO_COUNT).map(({ catalogService }, index) => (
+                <ServiceLogo key={index} service={catalogService} size={sizes.smallLogo} />
+              ))}
+            </View>
+          )}
+          <Text variant="footnote" color="secondaryText">
+            {serviceCount}
+          </Text>
+        </View>
+      </Card>
+    </PressableScale>
+  );
+}
+
+export function ProjectCardsSkeleton() {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      {SKELETON_NAME_WIDTHS.map((width) => (
+        <Card key={width} isPadded>
+          <View style={styles.line}>
+            <SkeletonBlock width={sizes.cardLogo} height={sizes.cardLogo} />
+            <SkeletonBlock width={width} height={spacing.lg} />
+          </View>
+          <SkeletonBlock width="40%" height={sizes.smallLogo} radius={radii.pill} />
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedLine: { gap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  spend: { alignItems: 'flex-end', gap: spacing.xxs },
+  amount: { textAlign: 'right' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  logos: { flexDirection: 'row', gap: spacing.xs },
+  skeleton: { gap: spacing.md },
+});
