@@ -14,6 +14,9 @@ export type TestContext = Awaited<ReturnType<typeof createTestContext>>;
 export async function createTestContext({ isPro, ...options }: TestContextOptions = {}) {
   const dependencies = createTestDependencies(options);
   const database = await openDatabase(dependencies);
-  if (isPro) await updateSettings(database, { entitlement: 'pro' });
+  if (isPro) {
+    dependencies.billing.setEntitlement('pro');
+    await updateSettings(database, { entitlement: 'pro' });
+  }
   return { database, dependencies };
 }

@@ -26,6 +26,17 @@ const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
 export function createDatabase(driver: SqlDriver, context: WriteContext): Database {
   const enqueue = createSerialQueue();
   const changes = createEmitter<ReadonlySet<TableName>>();
+  let isCompactionQueued = false;
+
+  function requestCompaction(): void {
+    if (isCompactionQueued) return;
+    isCompactionQueued = true;
+    enqueue(() => {
+      isCompactionQueued = false;
+      return driver.execute('vacuum');
+      // A full disk fails the rebuild, but not the save that is already committed.
+    }).catch(() => undefined);
+  }
 
   /** Gives `action` the connection. The caller must be the queue's running task. */
   async function runExclusively<Result>(
@@ -41,6 +52,7 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
         return driver.query(sql, parameters);
       }),
       transaction: (nestedAction) => nestedAction(executor),
+      requestCompaction,
     };
     try {
       return await action(executor);
@@ -83,6 +95,7 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
     ...context,
     orm: createOrm(runSingleStatement),
     transaction: runTransaction,
+    requestCompaction,
     read: (load, readTables) =>
       enqueue(() =>
         runExclusively(load, (sql) => {

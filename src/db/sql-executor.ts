@@ -20,6 +20,11 @@ export interface SqlExecutor extends WriteContext {
    * `action` must use its argument: the outer database waits until the transaction ends.
    */
   transaction<Result>(action: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  /**
+   * Rebuilds the file once the current transaction ends. `secure_delete` misses the copy of a row
+   * that SQLite can leave in a page's unused space when it rebalances the table.
+   */
+  requestCompaction(): void;
 }
 
 export function createOrm(runStatement: RunStatement): SqliteRemoteDatabase {
