@@ -1,5 +1,5 @@
 import { listCredentialValues } from '@/db/repositories/credential-values';
-import { findCredential, listCredentials } from '@/db/repositories/credentials';
+import { findCredential, listCredentials, type CredentialFilter } from '@/db/repositories/credentials';
 import { listEnvGroups } from '@/db/repositories/env-groups';
 import { listEnvironments } from '@/db/repositories/environments';
 import { listProjectServices } from '@/db/repositories/project-services';
@@ -35,9 +35,9 @@ export interface CredentialDetail {
   usages: CredentialUsage[];
 }
 
-export async function listCredentialSummaries(executor: SqlExecutor): Promise<CredentialSummary[]> {
+export async function listCredentialSummaries(executor: SqlExecutor, filter?: CredentialFilter): Promise<CredentialSummary[]> {
   const summarizeCredential = await loadSummarizer(executor);
-  return (await listCredentials(executor)).map(summarizeCredential);
+  return (await listCredentials(executor, filter)).map(summarizeCredential);
 }
 
 export async function findCredentialDetail(

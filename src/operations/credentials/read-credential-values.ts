@@ -1,11 +1,11 @@
 import { listCredentialValues } from '@/db/repositories/credential-values';
+import type { SqlExecutor } from '@/db/sql-executor';
 import {
   groupCredentialVersions,
   type CredentialVersion,
 } from '@/domain/credentials/credential-versions';
 import { UserFacingError } from '@/domain/errors';
 
-import type { OperationContext } from '../operation-context';
 import {
   decryptCredentialValues,
   type DecryptionResult,
@@ -40,7 +40,7 @@ export async function requirePlaintext(
  * whose value has not synced yet has no entry.
  */
 export async function readCurrentValues(
-  { database, dependencies }: OperationContext,
+  { database, dependencies }: { database: SqlExecutor; dependencies: EncryptionDependencies },
   credentialIds?: readonly string[],
 ): Promise<Map<string, DecryptionResult>> {
   const versions = groupCredentialVersions(await listCredentialValues(database, credentialIds));
