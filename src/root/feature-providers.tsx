@@ -1,8 +1,16 @@
 import type { PropsWithChildren } from 'react';
 
 import { BillingProvider } from '@/features/billing/billing-provider';
+import { LockProvider } from '@/features/lock/lock-provider';
+import { RemindersProvider } from '@/features/reminders/reminders-provider';
 
 /** Everything that holds state or runs in the background. Wipe Data unmounts all of it. */
 export function FeatureProviders({ children }: PropsWithChildren) {
-  return <BillingProvider>{children}</BillingProvider>;
+  return (
+    <BillingProvider>
+      <LockProvider>
+        <RemindersProvider>{children}</RemindersProvider>
+      </LockProvider>
+    </BillingProvider>
+  );
 }

@@ -91,7 +91,8 @@ function CredentialList({ tab, projectServiceId, initialQuery = '' }: Credential
 
   return (
     <ListScreen
-      title="Credentials" titleStyle={titleStyle}
+      title="Credentials"
+      titleStyle={titleStyle}
       actions={[{ label: 'New credential', icon: 'add', onPress: openEditor }]}
       header={header}
       sections={sections}
@@ -105,7 +106,13 @@ function CredentialList({ tab, projectServiceId, initialQuery = '' }: Credential
       )}
       placeholder={
         <QueryView query={credentialsQuery}>
-          {({ length }) => (length > 0 ? <NoResultsState query={query} /> : <NoCredentialsState onAdd={openEditor} />)}
+          {({ length }) =>
+            length > 0 ? (
+              <NoResultsState query={query} />
+            ) : (
+              <NoCredentialsState onAdd={openEditor} />
+            )
+          }
         </QueryView>
       }
     />

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
 import { useSettings } from '@/db/use-settings';
+import { LockSettingsRow } from '@/features/lock/lock-settings-row';
+import { RemindersSettingsRow } from '@/features/reminders/reminders-settings-row';
 import { QueryView, Row, Screen, Section } from '@/ui';
 
 import { APP_VERSION } from './app-version';
@@ -22,6 +24,10 @@ export function SettingsScreen() {
                 hasChevron
                 onPress={() => router.push('/sheets/paywall')}
               />
+            </Section>
+            <Section title="Security">
+              <LockSettingsRow />
+              <RemindersSettingsRow />
             </Section>
             <Section title="Your data">
               <Row

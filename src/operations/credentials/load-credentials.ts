@@ -1,5 +1,9 @@
 import { listCredentialValues } from '@/db/repositories/credential-values';
-import { findCredential, listCredentials, type CredentialFilter } from '@/db/repositories/credentials';
+import {
+  findCredential,
+  listCredentials,
+  type CredentialFilter,
+} from '@/db/repositories/credentials';
 import { listEnvGroups } from '@/db/repositories/env-groups';
 import { listEnvironments } from '@/db/repositories/environments';
 import { listProjectServices } from '@/db/repositories/project-services';
@@ -35,7 +39,10 @@ export interface CredentialDetail {
   usages: CredentialUsage[];
 }
 
-export async function listCredentialSummaries(executor: SqlExecutor, filter?: CredentialFilter): Promise<CredentialSummary[]> {
+export async function listCredentialSummaries(
+  executor: SqlExecutor,
+  filter?: CredentialFilter,
+): Promise<CredentialSummary[]> {
   const summarizeCredential = await loadSummarizer(executor);
   return (await listCredentials(executor, filter)).map(summarizeCredential);
 }

@@ -7,5 +7,7 @@ export default function ProjectCredentialsRoute() {
     projectServiceId?: string;
     query?: string;
   }>();
-  return <CredentialsScreen tab="projects" projectServiceId={projectServiceId} initialQuery={query} />;
+  return (
+    <CredentialsScreen tab="projects" projectServiceId={projectServiceId} initialQuery={query} />
+  );
 }

@@ -44,12 +44,20 @@ function CredentialLoader({ credentialId, highlightedVariableId }: CredentialDet
   const query = useQuery(findCredentialDetail, credentialId);
   return (
     <QueryScreen query={query} recordName="credential">
-      {(detail) => <CredentialContent detail={detail} highlightedVariableId={highlightedVariableId} />}
+      {(detail) => (
+        <CredentialContent detail={detail} highlightedVariableId={highlightedVariableId} />
+      )}
     </QueryScreen>
   );
 }
 
-function CredentialContent({ detail, highlightedVariableId }: { detail: CredentialDetail; highlightedVariableId?: string }) {
+function CredentialContent({
+  detail,
+  highlightedVariableId,
+}: {
+  detail: CredentialDetail;
+  highlightedVariableId?: string;
+}) {
   const { locale } = useDependencies().localization;
   const { credential, usages } = detail;
   const { id, name, projectName, catalogService } = credential;

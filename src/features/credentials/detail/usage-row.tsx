@@ -3,7 +3,13 @@ import { router } from 'expo-router';
 import type { CredentialUsage } from '@/operations/credentials/load-credentials';
 import { Row } from '@/ui';
 
-export function UsageRow({ usage, isHighlighted }: { usage: CredentialUsage; isHighlighted: boolean }) {
+export function UsageRow({
+  usage,
+  isHighlighted,
+}: {
+  usage: CredentialUsage;
+  isHighlighted: boolean;
+}) {
   const { key, variableId, environmentId, projectName, environmentName, groupName } = usage;
 
   function openVariable(): void {
