@@ -230,6 +230,9 @@ export const rejectedRecords = sqliteTable('rejectedRecords', {
   code: text({ enum: ['invalid_records', 'quota_exceeded'] }).notNull(),
 });
 
+/** Logos that a pushed project references and that the server may not have yet. */
+export const pendingLogos = sqliteTable('pendingLogos', { logoUri: text().primaryKey() });
+
 /** Pulled records that this version of the app cannot read. `payload` is the record's JSON. */
 export const quarantinedRecords = sqliteTable('quarantinedRecords', {
   id: text().primaryKey(),

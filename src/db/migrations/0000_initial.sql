@@ -132,6 +132,10 @@ CREATE INDEX `payments_pending` ON `payments` (id) WHERE isPending = 1;--> state
 CREATE INDEX `payments_projectServiceId` ON `payments` (`projectServiceId`);--> statement-breakpoint
 CREATE INDEX `payments_planId` ON `payments` (`planId`);--> statement-breakpoint
 CREATE INDEX `payments_paidOn` ON `payments` (`paidOn`);--> statement-breakpoint
+CREATE TABLE `pendingLogos` (
+	`logoUri` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `plans` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
