@@ -2,6 +2,7 @@ import {
   clampViewport,
   getFitViewport,
   getInitialViewport,
+  revealRect,
   toMapPoint,
   zoomViewport,
 } from './viewport';
@@ -56,5 +57,19 @@ describe('clampViewport', () => {
     const viewport = clampViewport({ x: 9000, y: -9000, scale: 1 }, largeMap, frame);
 
     expect(viewport).toEqual({ x: 210, y: -2080, scale: 1 });
+  });
+});
+
+describe('revealRect', () => {
+  const viewport = { x: 10, y: 20, scale: 1 };
+
+  it('pans until a rect below the frame is at its bottom edge', () => {
+    const rect = { x: 0, y: 1000, width: 100, height: 50 };
+
+    expect(revealRect(viewport, rect, frame)).toEqual({ x: 10, y: -430, scale: 1 });
+  });
+
+  it('does not pan for a visible rect', () => {
+    expect(revealRect(viewport, { x: 50, y: 50, width: 100, height: 50 }, frame)).toEqual(viewport);
   });
 });

@@ -69,3 +69,12 @@ export function toMapPoint(screenPoint: Point, { x, y, scale }: Viewport): Point
   'worklet';
   return { x: (screenPoint.x - x) / scale, y: (screenPoint.y - y) / scale };
 }
+
+/** Pans by the shortest distance that brings `rect`, in map units, inside `frame`. */
+export function revealRect({ x, y, scale }: Viewport, rect: Rect, frame: Rect): Viewport {
+  return {
+    x: clamp(x, frame.x - rect.x * scale, frame.x + frame.width - (rect.x + rect.width) * scale),
+    y: clamp(y, frame.y - rect.y * scale, frame.y + frame.height - (rect.y + rect.height) * scale),
+    scale,
+  };
+}

@@ -1,0 +1,28 @@
+import { createTestMap } from '../../../test/map-fixtures';
+import { layoutThumbnail } from './layout-thumbnail';
+
+const maxSize = { width: 360, height: 200 };
+
+describe('layoutThumbnail', () => {
+  it('centers a small map and shrinks to its height', () => {
+    expect(layoutThumbnail(createTestMap([['a']]), maxSize, 10)).toMatchObject({
+      viewport: { x: 114, y: 10, scale: 0.75 },
+      height: 107,
+    });
+  });
+
+  it('omits the instances and arrows below the visible area', () => {
+    const map = createTestMap(
+      [['a', 'b', 'c', 'd']],
+      [
+        ['a', 'b'],
+        ['c', 'd'],
+      ],
+    );
+
+    const { layout } = layoutThumbnail(map, maxSize, 10);
+
+    expect(layout.nodes.map(({ instance }) => instance.id)).toEqual(['a', 'b']);
+    expect(layout.arrows.map(({ connection }) => connection.id)).toEqual(['a>b']);
+  });
+});

@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { listConnections } from '@/db/repositories/connections';
+import { deleteInstance } from '@/db/repositories/instances';
+import { deleteProject } from '@/db/repositories/projects';
+
+import { createTestContext } from '../../../test/create-test-context';
+import { createTestStack } from '../../../test/create-test-stack';
+import { renderApp } from '../../../test/render-app';
+import { pressButton, renderMap, tapMap } from '../../../test/render-map';
+
+const SOURCE_HINT = 'Tap the instance to connect from';
+
+describe('architecture map', () => {
+  it('opens from the project, and creates instances from its services', async () => {
+    const context = await createTestContext();
+    const { projectId } = await createTestStack(context.database);
+    await renderApp({ context, path: `/projects/${projectId}` });
+
+    await pressButton(/Map your architecture/);
+    await pressButton('Create from 1 service');
+    await pressButton('Show as list');
+
+    expect(await screen.findByRole('button', { name: 'Vercel' })).toBeOnTheScreen();
+  });
+
+  it('describes the canvas to screen readers', async () => {
+    await renderMap();
+
+    expect(
+      screen.getByLabelText(/^Architecture map: 3 instances, 1 connection\./),
+    ).toBeOnTheScreen();
+  });
+
+  it('reads each connection in the list', async () => {
+    await renderMap();
+
+    await pressButton('Show as list');
+
+    expect(
+      await screen.findByLabelText('web connects to api, HTTPS, Production'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says when the project is deleted while it is open', async () => {
+    const { database, projectId } = await renderMap();
+
+    await act(() => deleteProject(database, projectId));
+
+    expect(await screen.findByText('This project is gone')).toBeOnTheScreen();
+  });
+});
+
+describe('connect mode', () => {
+  it('connects the first instance tapped to the second', async () => {
+    const { database, api, db } = await renderMap();
+
+    await pressButton('Connect');
+    await tapMap('api');
+    expect(screen.getByText('Tap the instance that api connects to')).toBeOnTheScreen();
+    await tapMap('db');
+
+    expect(await listConnections(database)).toContainEqual(
+      expect.objectContaining({ fromInstanceId: api.id, toInstanceId: db.id }),
+    );
+  });
+
+  it('connects instances from the list', async () => {
+    await renderMap();
+
+    await pressButton('Show as list');
+    await pressButton('Connect');
+    await fireEvent.press(await screen.findByRole('radio', { name: 'db' }));
+    await fireEvent.press(await screen.findByRole('radio', { name: 'api' }));
+
+    expect(await screen.findByText('db → api')).toBeOnTheScreen();
+  });
+
+  it('deselects the source instead of connecting it to itself', async () => {
+    const { database } = await renderMap();
+
+    await pressButton('Connect');
+    await tapMap('db');
+    await tapMap('db');
+
+    expect(screen.getByText(SOURCE_HINT)).toBeOnTheScreen();
+    expect(await listConnections(database)).toHaveLength(1);
+  });
+
+  it('refuses a duplicate connection', async () => {
+    await renderMap();
+
+    await pressButton('Connect');
+    await tapMap('web');
+    await tapMap('api');
+
+    expect(await screen.findByText('These instances are already connected.')).toBeOnTheScreen();
+  });
+
+  it('asks for a new source when the selected one is deleted', async () => {
+    const { database, db } = await renderMap();
+    await pressButton('Connect');
+    await tapMap('db');
+
+    await act(() => deleteInstance(database, db.id));
+
+    expect(await screen.findByText(SOURCE_HINT)).toBeOnTheScreen();
+  });
+});

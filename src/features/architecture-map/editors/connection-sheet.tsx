@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useDatabase } from '@/db/database-context';
+import { deleteConnection, updateConnection } from '@/db/repositories/connections';
+import { useQuery } from '@/db/use-query';
+import type { ArchitectureMap } from '@/domain/architecture-map/architecture-map';
+import { connectionSchema, type ConnectionInput } from '@/domain/records/connection';
+import { formatEnvironmentName } from '@/features/architecture-map/environment-appearance';
+import {
+  loadConnectionEditor,
+  type ConnectionEditorData,
+} from '@/operations/architecture-map/load-map-editors';
+import { DeleteRow, FormSheet, PickerRow, QueryScreen, Row, Section, sizes, TextField } from '@/ui';
+
+import { InstanceLogo } from '../instance-logo';
+
+export function ConnectionSheet({ connectionId }: { connectionId: string }) {
+  const query = useQuery(loadConnectionEditor, connectionId);
+  return (
+    <QueryScreen isSheet query={query} recordName="connection">
+      {(data) => <ConnectionForm {...data} />}
+    </QueryScreen>
+  );
+}
+
+function ConnectionForm({ map, connection }: ConnectionEditorData) {
+  const database = useDatabase();
+  const form = useForm({
+    resolver: zodResolver(connectionSchema),
+    defaultValues: {
+      fromInstanceId: connection.fromInstanceId,
+      toInstanceId: connection.toInstanceId,
+      label: connection.label ?? '',
+    },
+  });
+  const { control } = form;
+
+  async function saveConnection(values: ConnectionInput): Promise<void> {
+    await updateConnection(database, connection.id, values);
+  }
+
+  function reverseDirection(): void {
+    const { fromInstanceId, toInstanceId } = form.getValues();
+    form.setValue('fromInstanceId', toInstanceId, { shouldDirty: true });
+    form.setValue('toInstanceId', fromInstanceId, { shouldDirty: true });
+  }
+
+  return (
+    <FormSheet title="Edit connection" form={form} onSave={saveConnection}>
+      <Section footer="Shown on the arrow, such as a protocol or a port.">
+        <TextField
+          control={control}
+          name="label"
+          label="Label"
+          placeholder="HTTPS"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Section>
+      <Section>
+        <InstanceField control={control} name="fromInstanceId" label="From" map={map} />
+        <InstanceField control={control} name="toInstanceId" label="To" map={map} />
+        <Row title="Reverse direction" titleColor="accent" onPress={reverseDirection} />
+      </Section>
+      <Section>
+        <DeleteRow
+          label="Delete connection"
+          confirmation={{
+            title: 'Delete this connection?',
+            message: 'Both instances stay on the map.',
+          }}
+          onDelete={() => deleteConnection(database, connection.id)}
+        />
+      </Section>
+    </FormSheet>
+  );
+}
+
+interface InstanceFieldProps {
+  control: Control<ConnectionInput, unknown, z.output<typeof connectionSchema>>;
+  name: 'fromInstanceId' | 'toInstanceId';
+  label: string;
+  map: ArchitectureMap;
+}
+
+function InstanceField({ control, name, label, map }: InstanceFieldProps) {
+  const { field, fieldState } = useController({ control, name });
+  const selected = map.instances.find(({ id }) => id === field.value);
+  const options = map.environments.flatMap((environment) =>
+    map.instances
+      .filter(({ environmentId }) => environmentId === environment.id)
+      .map((instance) => ({
+        value: instance.id,
+        label: instance.name,
+        subtitle: formatEnvironmentName(environment.name),
+        leading: <InstanceLogo service={instance.service} />,
+      })),
+  );
+  return (
+    <PickerRow
+      label={label}
+      options={options}
+      value={field.value}
+      onChange={field.onChange}
+      valueIcon={selected && <InstanceLogo service={selected.service} size={sizes.smallLogo} />}
+      error={fieldState.error?.message}
+    />
+  );
+}

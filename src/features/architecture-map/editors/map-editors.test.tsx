@@ -1,0 +1,121 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createConnection, listConnections } from '@/db/repositories/connections';
+import { findInstance, listInstances } from '@/db/repositories/instances';
+
+import { pressButton, renderMap, tapMap } from '../../../../test/render-map';
+import { pressAlertButton } from '../../../../test/system-controls';
+
+async function fillField(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function pickOption(rowName: RegExp, optionName: RegExp): Promise<void> {
+  await pressButton(rowName);
+  await fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+}
+
+async function waitForMap(getPathname: () => string): Promise<void> {
+  await waitFor(() => expect(getPathname()).toMatch(/^\/map\//));
+}
+
+describe('instance editor', () => {
+  it('saves the name, host, region and service of the tapped instance', async () => {
+    const { database, getPathname, api, projectServiceId } = await renderMap();
+
+    await tapMap('api');
+    await fillField('Name', 'gateway');
+    await fillField('Host', 'api.example.com');
+    await fillField('Region', 'fsn1');
+    await pickOption(/^Service:/, /Vercel/);
+    await pressButton('Save');
+    await waitForMap(getPathname);
+
+    expect(await findInstance(database, api.id)).toMatchObject({
+      name: 'gateway',
+      host: 'api.example.com',
+      region: 'fsn1',
+      projectServiceId,
+    });
+  });
+
+  it('names a new instance after its service', async () => {
+    const { database, getPathname } = await renderMap();
+
+    await pressButton('Add instance');
+    await pickOption(/^Service:/, /Vercel/);
+    await pressButton('Save');
+    await waitForMap(getPathname);
+
+    expect((await listInstances(database)).at(-1)?.name).toBe('Vercel');
+  });
+
+  it('requires a name', async () => {
+    await renderMap();
+
+    await pressButton('Add instance');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  });
+
+  it('deletes an instance with its connections, after naming them', async () => {
+    const { database, getPathname } = await renderMap();
+
+    await tapMap('api');
+    await pressButton('Delete instance');
+    const alert = await pressAlertButton('Delete');
+    await waitForMap(getPathname);
+
+    expect(alert).toEqual({ title: 'Delete api?', message: 'This also deletes 1 connection.' });
+    expect(await listConnections(database)).toEqual([]);
+  });
+});
+
+describe('connection editor', () => {
+  it('saves the label and direction of the tapped arrow', async () => {
+    const { database, getPathname, web, api } = await renderMap();
+
+    await tapMap('arrow');
+    await fillField('Label', 'gRPC');
+    await pressButton('Reverse direction');
+    await pressButton('Save');
+    await waitForMap(getPathname);
+
+    expect(await listConnections(database)).toMatchObject([
+      { label: 'gRPC', fromInstanceId: api.id, toInstanceId: web.id },
+    ]);
+  });
+
+  it('refuses to connect an instance to itself', async () => {
+    await renderMap();
+
+    await tapMap('arrow');
+    await pickOption(/^To:/, /^web/);
+    await pressButton('Save');
+
+    expect(await screen.findByText('An instance cannot connect to itself.')).toBeOnTheScreen();
+  });
+
+  it('refuses to duplicate another connection', async () => {
+    const { database, web, db } = await renderMap();
+    await tapMap('arrow');
+    await act(() => createConnection(database, { fromInstanceId: web.id, toInstanceId: db.id }));
+
+    await pickOption(/^To:/, /^db/);
+    await pressButton('Save');
+
+    expect(await screen.findByText('These instances are already connected.')).toBeOnTheScreen();
+  });
+
+  it('deletes a connection', async () => {
+    const { database, getPathname } = await renderMap();
+
+    await tapMap('arrow');
+    await pressButton('Delete connection');
+    await pressAlertButton('Delete');
+    await waitForMap(getPathname);
+
+    expect(await listConnections(database)).toEqual([]);
+  });
+});

@@ -1,0 +1,97 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createInstance } from '@/db/repositories/instances';
+import { updateSettings } from '@/db/repositories/settings';
+import { createVariable } from '@/db/repositories/variables';
+import { createCredential } from '@/operations/credentials/save-credential';
+
+import { createTestContext } from '../../../test/create-test-context';
+import { createTestStack } from '../../../test/create-test-stack';
+import { renderApp } from '../../../test/render-app';
+
+const SEARCH_PLACEHOLDER = 'Projects, services, variables';
+
+async function renderSearch(searchText: string, { lockCredentials = false } = {}) {
+  const context = await createTestContext();
+  const { database } = context;
+  const stack = await createTestStack(database, 'Acme');
+  await updateSettings(database, { lockCredentials });
+  await createInstance(database, { environmentId: stack.environmentId, name: 'mail-worker' });
+  await createVariable(database, { envGroupId: stack.envGroupId, key: 'MAIL_FROM' });
+  await createCredential(context, { name: 'Mail token', value: 'secret' });
+
+  const app = await renderApp({ context, path: '/projects' });
+  await fireEvent.changeText(await screen.findByPlaceholderText(SEARCH_PLACEHOLDER), searchText);
+  return { ...app, ...stack };
+}
+
+async function pressResult(name: RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('search', () => {
+  it('lists matches under a heading for each kind', async () => {
+    await renderSearch('mail');
+
+    await screen.findByText('Mail token');
+    const results = screen.getAllByText(/^(Instances|Variables|mail.*)$/i);
+
+    expect(results.map(({ children }) => children[0])).toEqual([
+      'Instances',
+      'mail-worker',
+      'Variables',
+      'MAIL_FROM',
+      'Mail token',
+    ]);
+  });
+
+  it('says when nothing matches', async () => {
+    await renderSearch('%');
+
+    expect(await screen.findByText('No results')).toBeOnTheScreen();
+  });
+
+  it('opens an instance in its editor', async () => {
+    await renderSearch('worker');
+
+    await pressResult(/mail-worker/);
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('mail-worker');
+  });
+
+  it('returns to the results after Back', async () => {
+    const { getPathname, projectServiceId } = await renderSearch('verc');
+    await pressResult(/^Vercel/);
+    await waitFor(() => expect(getPathname()).toBe(`/projects/service/${projectServiceId}`));
+
+    await act(async () => router.back());
+
+    expect(screen.getByPlaceholderText(SEARCH_PLACEHOLDER)).toHaveDisplayValue('verc');
+  });
+
+  it('shows a record that is added during the search', async () => {
+    const { database, envGroupId } = await renderSearch('port');
+    await screen.findByText('No results');
+
+    await act(() => createVariable(database, { envGroupId, key: 'PORT' }));
+
+    expect(await screen.findByText('PORT')).toBeOnTheScreen();
+  });
+
+  it('hides credential names while the lock is on', async () => {
+    await renderSearch('mail', { lockCredentials: true });
+
+    await screen.findByText('MAIL_FROM');
+
+    expect(screen.queryByText('Mail token')).not.toBeOnTheScreen();
+  });
+
+  it('finds a locked credential after authentication', async () => {
+    await renderSearch('mail', { lockCredentials: true });
+
+    await pressResult(/Search credentials too/);
+
+    expect(await screen.findByText('Mail token')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,47 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { createConnection } from '@/db/repositories/connections';
+import { createInstance } from '@/db/repositories/instances';
+
+import { createTestContext } from './create-test-context';
+import { createTestStack } from './create-test-stack';
+import { renderApp } from './render-app';
+
+/** Screen positions on the map of `renderMap`, whose one column is centered. */
+export const MAP_POINTS = {
+  web: { x: 195, y: 84 },
+  arrow: { x: 195, y: 140 },
+  api: { x: 195, y: 196 },
+  db: { x: 195, y: 308 },
+};
+
+/** Opens a map with the instances web, api and db, and a connection from web to api. */
+export async function renderMap() {
+  const context = await createTestContext();
+  const { database } = context;
+  const stack = await createTestStack(database);
+  const { projectId, environmentId } = stack;
+  const web = await createInstance(database, { environmentId, name: 'web', region: 'iad1' });
+  const api = await createInstance(database, { environmentId, name: 'api' });
+  const db = await createInstance(database, { environmentId, name: 'db' });
+  await createConnection(database, {
+    fromInstanceId: web.id,
+    toInstanceId: api.id,
+    label: 'HTTPS',
+  });
+
+  const app = await renderApp({ context, path: `/map/${projectId}` });
+  await fireEvent(await screen.findByTestId('map-area'), 'layout', {
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 740 } },
+  });
+  return { ...app, ...stack, web, api, db };
+}
+
+export async function tapMap(name: keyof typeof MAP_POINTS): Promise<void> {
+  await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [MAP_POINTS[name]]));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
