@@ -19,8 +19,8 @@ function createDevice({ isAndroid = false } = {}) {
   const statuses: ServerStatus[] = [];
   const controller = createServerController({
     dependencies,
-    createHandler: () => async () => ({ status: 200, body: '' }),
-    onStatus: (status) => statuses.push(status),
+    routeRequest: async () => ({ status: 200, body: '' }),
+    onStatusChange: (status) => statuses.push(status),
   });
 
   async function setAppStatus(status: 'active' | 'inactive' | 'background') {

@@ -2,7 +2,7 @@ import type { AppDependencies } from '@/platform/app-dependencies';
 import type { TcpServer } from '@/platform/tcp/tcp-listener';
 import type { Unsubscribe } from '@/platform/unsubscribe';
 
-import type { HttpHandler } from './http/http-message';
+import type { Router } from './create-router';
 import { startHttpServer, type ServerAddress } from './http/http-server';
 
 const PORT_ATTEMPT_COUNT = 10;
@@ -15,9 +15,8 @@ export type ServerStatus =
 
 export interface ServerControllerOptions {
   dependencies: Pick<AppDependencies, 'appPresence' | 'network' | 'screenGuard' | 'tcpListener'>;
-  createHandler(address: ServerAddress): HttpHandler;
-  /** Called after each check of the server's conditions, also when the status is unchanged. */
-  onStatus(status: ServerStatus): void;
+  routeRequest: Router;
+  onStatusChange(status: ServerStatus): void;
 }
 
 export interface ServerController {
@@ -39,7 +38,14 @@ export function createServerController(options: ServerControllerOptions): Server
   /** Null until it is requested, which happens once per visit to the app. */
   let hasPermission: boolean | null = null;
   let stopObserving: Unsubscribe | null = null;
+  let reportedStatus: ServerStatus = { state: 'stopped' };
   let lastUpdate = Promise.resolve();
+
+  function reportStatus(status: ServerStatus): void {
+    if (JSON.stringify(status) === JSON.stringify(reportedStatus)) return;
+    reportedStatus = status;
+    options.onStatusChange(status);
+  }
 
   async function stopServer(): Promise<void> {
     const stopping = running;
@@ -52,10 +58,8 @@ export function createServerController(options: ServerControllerOptions): Server
     for (let port = firstPort; port < firstPort + PORT_ATTEMPT_COUNT; port += 1) {
       const address = { host, port };
       // react-native-tcp-socket's errors have no code, so every failure counts as a busy port.
-      const server = await startHttpServer(
-        tcpListener,
-        address,
-        options.createHandler(address),
+      const server = await startHttpServer(tcpListener, address, (request) =>
+        options.routeRequest(address, request),
       ).catch(() => null);
       if (server) return { address, server, releaseScreen: screenGuard.keepAwake() };
     }
@@ -91,7 +95,7 @@ export function createServerController(options: ServerControllerOptions): Server
         await stopServer();
         return { state: 'failed' };
       })
-      .then(options.onStatus);
+      .then(reportStatus);
     return lastUpdate;
   }
 

@@ -1,0 +1,1 @@
+export { PairedClientsScreen as default } from '@/features/mcp-settings/paired-clients-screen';

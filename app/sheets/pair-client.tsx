@@ -1,0 +1,1 @@
+export { PairClientSheet as default } from '@/features/mcp-settings/pair-client-sheet';

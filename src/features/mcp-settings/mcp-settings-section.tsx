@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+
+import { listMcpClients } from '@/db/repositories/mcp-clients';
+import { getSettings } from '@/db/repositories/settings';
+import type { SqlExecutor } from '@/db/sql-executor';
+import { useQuery } from '@/db/use-query';
+import { useDependencies } from '@/platform/dependencies-context';
+import { QueryView, Row, Section, showErrorToast, SkeletonRows, SwitchRow } from '@/ui';
+
+import { isServerEnabled, useServerStatus } from './mcp-provider';
+import { ServerStatusLine } from './server-status-line';
+import { useAssistantSettings } from './use-assistant-settings';
+
+const ACCESS_NOTE =
+  'With credential access, assistants see names, tags and expiry dates. Never a value.';
+const RUNNING_NOTE = 'The server runs while Stacktally is open, and keeps the screen awake.';
+
+async function loadSection(executor: SqlExecutor) {
+  return {
+    settings: await getSettings(executor),
+    clientCount: (await listMcpClients(executor)).length,
+  };
+}
+
+export function McpSettingsSection() {
+  const router = useRouter();
+  const { linkOpener } = useDependencies();
+  const query = useQuery(loadSection);
+  const status = useServerStatus();
+  const { setServerEnabled, setCredentialAccess } = useAssistantSettings();
+
+  return (
+    <QueryView query={query} skeleton={<SkeletonRows rowCount={4} />}>
+      {({ settings, clientCount }) => (
+        <Section
+          title="Assistant"
+          footer={isServerEnabled(settings) ? `${RUNNING_NOTE} ${ACCESS_NOTE}` : ACCESS_NOTE}
+        >
+          <SwitchRow
+            title="MCP server"
+            subtitle={isServerEnabled(settings) ? <ServerStatusLine status={status} /> : undefined}
+            icon="broadcast"
+            iconColor="blue"
+            badge={settings.entitlement === 'pro' ? undefined : { label: 'Pro' }}
+            value={isServerEnabled(settings)}
+            onChange={setServerEnabled}
+          />
+          {status.state === 'permissionDenied' && (
+            <Row
+              title="Allow in system settings"
+              titleColor="accent"
+              icon="settings"
+              onPress={() => linkOpener.openSystemSettings().catch(showErrorToast)}
+            />
+          )}
+          <SwitchRow
+            title="Credential access"
+            icon="key"
+            iconColor="amber"
+            value={settings.aiCredentialAccessGlobal}
+            onChange={setCredentialAccess}
+          />
+          <Row
+            title="Paired clients"
+            icon="laptop"
+            value={String(clientCount)}
+            hasChevron
+            onPress={() => router.navigate('/settings/clients')}
+          />
+          <Row
+            title="Pair client"
+            titleColor="accent"
+            icon="qrCode"
+            iconColor="indigo"
+            onPress={() => router.navigate('/sheets/pair-client')}
+          />
+        </Section>
+      )}
+    </QueryView>
+  );
+}

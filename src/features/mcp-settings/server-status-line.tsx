@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatAddress } from '@/mcp/http/http-server';
+import type { ServerStatus } from '@/mcp/server-controller';
+import { radii, spacing, Text, useColors, type ColorName } from '@/ui';
+
+import { SERVER_PROBLEMS } from './server-problems';
+
+function describeStatus(status: ServerStatus): { text: string; dotColor: ColorName } {
+  if (status.state === 'running')
+    return { text: formatAddress(status.address), dotColor: 'switchTrack' };
+  if (status.state === 'stopped') return { text: 'Starting…', dotColor: 'outline' };
+  return { text: SERVER_PROBLEMS[status.state].title, dotColor: 'warning' };
+}
+
+/** The status of a server that is switched on. */
+export function ServerStatusLine({ status }: { status: ServerStatus }) {
+  const colors = useColors();
+  const { text, dotColor } = describeStatus(status);
+  const isRunning = status.state === 'running';
+  return (
+    <View style={styles.line}>
+      <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />
+      <Text
+        variant="footnote"
+        color="secondaryText"
+        isMonospace={isRunning}
+        selectable={isRunning}
+        accessibilityHint={isRunning ? 'The server is running at this address.' : undefined}
+        style={styles.text}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import { listProjectServices } from '@/db/repositories/project-services';
+import { listProjects } from '@/db/repositories/projects';
+import { toCalendarDate } from '@/domain/dates/calendar-date';
+import { loadMonthlySpendByProject } from '@/operations/costs/load-monthly-spend';
+
+import { defineTool, READ_ONLY } from './define-tool';
+import { describeTotals, moneySchema } from './money-schemas';
+import { projectResultSchema } from './project-schemas';
+
+export const listProjectsTool = defineTool({
+  name: 'list_projects',
+  title: 'List projects',
+  description:
+    'Lists every project with its ID, description, service names and monthly spend per currency.',
+  annotations: READ_ONLY,
+  inputSchema: z.strictObject({}),
+  outputSchema: z.object({
+    projects: z.array(
+      projectResultSchema
+        .omit({ links: true })
+        .extend({ services: z.array(z.string()), monthlySpend: z.array(moneySchema) }),
+    ),
+  }),
+  run: ({ database }) =>
+    database.read(async (executor) => {
+      const spendByProjectId = await loadMonthlySpendByProject(
+        executor,
+        toCalendarDate(executor.clock.now()),
+      );
+      const serviceNamesByProjectId = new Map<string, string[]>();
+      for (const { projectId, catalogService } of await listProjectServices(executor)) {
+        const serviceNames = serviceNamesByProjectId.get(projectId) ?? [];
+        serviceNamesByProjectId.set(projectId, [...serviceNames, catalogService.name]);
+      }
+      const projects = (await listProjects(executor)).map((project) => ({
+        ...project,
+        services: serviceNamesByProjectId.get(project.id) ?? [],
+        monthlySpend: describeTotals(spendByProjectId.get(project.id) ?? {}),
+      }));
+      return { projects };
+    }),
+});

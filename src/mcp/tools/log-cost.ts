@@ -1,0 +1,130 @@
+import { z } from 'zod';
+
+import { createPayment, findPayment } from '@/db/repositories/payments';
+import { createPlan, findPlan, listPlans } from '@/db/repositories/plans';
+import type { SqlExecutor } from '@/db/sql-executor';
+import { toCalendarDate } from '@/domain/dates/calendar-date';
+import { ValidationError } from '@/domain/errors';
+import type { Money } from '@/domain/money/money';
+import type { Payment } from '@/domain/records/payment';
+import type { Plan } from '@/domain/records/plan';
+import { findCurrentOccurrence } from '@/domain/spend/occurrences';
+import type { Cryptography } from '@/platform/cryptography/cryptography';
+
+import { hashText } from '../pairing/tokens';
+import { defineTool, ToolError } from './define-tool';
+import { costInputSchema, parseDecimalAmount, type CostInput } from './log-cost-input';
+import { describeMoney, moneySchema } from './money-schemas';
+import { filterByReference, resolveProject } from './resolve-project';
+import { findOrAttachService } from './resolve-service';
+
+const costSchema = moneySchema.extend({
+  id: z.string(),
+  kind: z.string(),
+  date: z.string(),
+  period: z.string().optional(),
+  planId: z.string().nullable().optional().describe('The plan whose estimate a payment replaces.'),
+});
+
+interface NewCost extends Money {
+  id: string;
+  projectServiceId: string;
+}
+
+/** A retry finds its record by this version 8 UUID, also on another device that has synced. */
+async function deriveCostId(cryptography: Cryptography, projectServiceId: string, key: string) {
+  const hash = await hashText(cryptography, `${projectServiceId}/${key}`);
+  return hash.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+function describeCost(record: Plan | Payment): z.input<typeof costSchema> {
+  const shared = { id: record.id, ...describeMoney(record) };
+  return 'period' in record
+    ? { ...shared, kind: 'plan', date: record.startDate, period: record.period }
+    : { ...shared, kind: record.kind, date: record.paidOn, planId: record.planId };
+}
+
+function assertSameCost(record: Plan | Payment, input: CostInput, { amountMinor }: Money): void {
+  const stored = describeCost(record);
+  const isSame =
+    record.amountMinor === amountMinor &&
+    (['kind', 'currency', 'date', 'period'] as const).every(
+      (field) => input[field] === undefined || input[field] === stored[field],
+    );
+  if (isSame) return;
+  throw new ToolError(
+    `This idempotencyKey already recorded a different cost: ${JSON.stringify(stored)}. Use a new key for a new cost.`,
+  );
+}
+
+/** Without a plan, a payment would count in addition to the estimate that it should replace. */
+async function resolvePaidPlanId(
+  executor: SqlExecutor,
+  cost: NewCost,
+  paidOn: string,
+  reference?: string,
+) {
+  const plans = await listPlans(executor, { projectServiceId: cost.projectServiceId });
+  const namedPlans = reference === undefined ? plans : filterByReference(plans, reference);
+  const billedPlans = namedPlans.filter((plan) => findCurrentOccurrence(plan, paidOn) !== null);
+  const matches = reference !== undefined && billedPlans.length === 0 ? namedPlans : billedPlans;
+  if (matches.length === 1 || (matches.length === 0 && reference === undefined)) {
+    return matches[0]?.id ?? null;
+  }
+  const choices = plans.map((plan) => ({ name: plan.name, ...describeCost(plan) }));
+  throw new ToolError(
+    `Pass the ID of the plan that this pays as plan, or use the kind "purchase" or "usage". The service’s plans: ${JSON.stringify(choices)}`,
+  );
+}
+
+async function createCost(executor: SqlExecutor, cost: NewCost, input: CostInput) {
+  const { kind, period, endDate, plan, note } = input;
+  const date = input.date ?? toCalendarDate(executor.clock.now());
+  if (kind === 'plan') {
+    // The input schema requires the period of a plan.
+    return createPlan(executor, { ...cost, name: plan, period: period!, startDate: date, endDate });
+  }
+  const planId = kind === 'payment' ? await resolvePaidPlanId(executor, cost, date, plan) : null;
+  return createPayment(executor, { ...cost, kind, planId, paidOn: date, note });
+}
+
+export const logCostTool = defineTool({
+  name: 'log_cost',
+  title: 'Log a cost',
+  description:
+    'Records a subscription plan, a payment of one, a one-off purchase or a usage charge for a project’s service, and attaches the service if needed. Record a subscription once, as a plan: the app accrues each period itself. Check get_project for an existing plan first.',
+  annotations: { readOnlyHint: false, destructiveHint: false, idempotentHint: false },
+  inputSchema: costInputSchema,
+  outputSchema: z.object({
+    project: z.string(),
+    service: z.string(),
+    cost: costSchema,
+    wasAlreadyLogged: z.boolean(),
+  }),
+  run: ({ database, dependencies: { cryptography } }, input) =>
+    database.transaction(async (transaction) => {
+      const amount = parseDecimalAmount(input);
+      if (!amount.ok) throw new ValidationError('amount', amount.reason);
+      const project = await resolveProject(transaction, input.project);
+      const service = await findOrAttachService(transaction, project.id, input.service);
+      const id = input.idempotencyKey
+        ? await deriveCostId(cryptography, service.id, input.idempotencyKey)
+        : cryptography.createUuid();
+      const cost = {
+        id,
+        projectServiceId: service.id,
+        amountMinor: amount.amountMinor,
+        currency: input.currency,
+      };
+
+      const loggedRecord =
+        (await findPayment(transaction, id)) ?? (await findPlan(transaction, id));
+      if (loggedRecord) assertSameCost(loggedRecord, input, cost);
+      return {
+        project: project.name,
+        service: service.catalogService.name,
+        cost: describeCost(loggedRecord ?? (await createCost(transaction, cost, input))),
+        wasAlreadyLogged: loggedRecord !== null,
+      };
+    }),
+});
