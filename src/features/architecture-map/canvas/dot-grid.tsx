@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 
 import type { Point, Size } from '@/domain/architecture-map/geometry';
+import type { Viewport } from '@/domain/architecture-map/viewport';
 
 const DOT_SPACING = 16;
 const DOT_SIZE = 1.5;
@@ -19,16 +20,16 @@ function listDots({ width, height }: Size): Point[] {
 
 interface DotGridProps {
   size: Size;
-  offset: DerivedValue<Point>;
+  viewport: DerivedValue<Viewport>;
   color: string;
 }
 
 /** The canvas's background. It pans with the map and does not scale. */
-export function DotGrid({ size, offset, color }: DotGridProps) {
+export function DotGrid({ size, viewport, color }: DotGridProps) {
   const dots = useMemo(() => listDots(size), [size]);
   const transform = useDerivedValue(() => [
-    { translateX: offset.get().x % DOT_SPACING },
-    { translateY: offset.get().y % DOT_SPACING },
+    { translateX: viewport.get().x % DOT_SPACING },
+    { translateY: viewport.get().y % DOT_SPACING },
   ]);
   return (
     <Group transform={transform}>

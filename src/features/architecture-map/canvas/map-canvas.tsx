@@ -106,7 +106,7 @@ export function MapCanvas({
         style={styles.surface}
       >
         <Canvas style={styles.canvas}>
-          <DotGrid size={size} offset={viewport} color={colors.outline} />
+          <DotGrid size={size} viewport={viewport} color={colors.outline} />
           <Group transform={transform}>
             <MapShapes layout={layout} colors={colors} highlightedId={highlightedId} />
           </Group>
