@@ -2,8 +2,8 @@ import { runInTimeZone } from '../../../test/run-in-time-zone';
 import {
   addDays,
   addMonths,
+  clampToMonth,
   countDaysBetween,
-  getMonthRange,
   isCalendarDate,
   listMonths,
   toCalendarDate,
@@ -51,8 +51,10 @@ test('lists every month that a range touches', () => {
   expect(listMonths(range)).toEqual(['2026-12', '2027-01', '2027-02']);
 });
 
-test('ends the range of a month on its last day', () => {
-  expect(getMonthRange('2028-02')).toEqual({ start: '2028-02-01', end: '2028-02-29' });
+test('clamps a range to the days that it shares with a month', () => {
+  const range = { start: '2028-02-10', end: '2028-06-01' };
+
+  expect(clampToMonth(range, '2028-02')).toEqual({ start: '2028-02-10', end: '2028-02-29' });
 });
 
 test.each([

@@ -112,9 +112,11 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
-export function getMonthRange(month: string): DateRange {
-  const start = `${month}-01`;
-  return { start, end: addDays(addMonths(start, 1), -1) };
+/** Returns the part of `range` that lies in `month`. */
+export function clampToMonth(range: DateRange, month: string): DateRange {
+  const firstDay = `${month}-01`;
+  const lastDay = addDays(addMonths(firstDay, 1), -1);
+  return { start: getLaterDate(range.start, firstDay), end: getEarlierDate(range.end, lastDay) };
 }
 
 /** Lists every month that `range` touches, in order. */

@@ -12,6 +12,27 @@ const getCurrencyFormat = memoize((currency: string, locale: string) => {
   });
 });
 
+const getWholeCurrencyFormat = memoize(
+  (currency: string, locale: string, currencyDisplay: 'symbol' | 'narrowSymbol') =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+      numberingSystem: 'latn',
+    }),
+);
+
+/** `narrowSymbol` is "$" for every dollar; `symbol` tells them apart, as in "CA$". */
+export function getCurrencySymbol(
+  currency: string,
+  locale: string,
+  display: 'symbol' | 'narrowSymbol' = 'symbol',
+): string {
+  return getWholeCurrencyFormat(currency, locale, display).format(0).replace(/\d/, '').trim();
+}
+
 export const getDecimalSeparator = memoize((locale: string) =>
   new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
 );
@@ -19,6 +40,12 @@ export const getDecimalSeparator = memoize((locale: string) =>
 export function formatMoney(amountMinor: number, currency: string, locale: string): string {
   const amount = amountMinor / 10 ** getCurrencyExponent(currency);
   return getCurrencyFormat(currency, locale).format(amount);
+}
+
+/** Rounds to whole major units, for a chart's axis. */
+export function formatWholeMoney(amountMinor: number, currency: string, locale: string): string {
+  const amount = amountMinor / 10 ** getCurrencyExponent(currency);
+  return getWholeCurrencyFormat(currency, locale, 'symbol').format(amount);
 }
 
 /** Returns "€4.99 + $20.00", or an empty string when there are no totals. */

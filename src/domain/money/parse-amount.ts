@@ -1,6 +1,5 @@
-import { memoize } from '../memoize';
 import { getCurrencyExponent, MAX_AMOUNT_MINOR } from './currencies';
-import { getDecimalSeparator } from './format-money';
+import { getCurrencySymbol, getDecimalSeparator } from './format-money';
 
 /** `reason` is shown to the user. */
 export type ParsedAmount = { ok: true; amountMinor: number } | { ok: false; reason: string };
@@ -54,21 +53,18 @@ function normalizeCharacter(character: string): string {
   return zero === undefined ? character : String(codePoint - zero);
 }
 
-const listCurrencySymbols = memoize((currency: string, locale: string) => {
-  const formatSymbol = (symbolLocale: string, currencyDisplay: 'symbol' | 'narrowSymbol') => {
-    const options = { style: 'currency', currency, currencyDisplay } as const;
-    const zero = normalizeText(new Intl.NumberFormat(symbolLocale, options).format(0));
-    return zero.replace(/0([.,]0+)?/, '').trim();
-  };
-  const symbols = [
+/** Lists the ways to write `currency`, longest first: "USD", "US$", "$". */
+function listCurrencySymbols(currency: string, locale: string): string[] {
+  return [
     currency,
-    formatSymbol(locale, 'symbol'),
-    formatSymbol('en-CA', 'symbol'),
-    formatSymbol('en-US', 'symbol'),
-    formatSymbol('en-US', 'narrowSymbol'),
-  ];
-  return symbols.sort((first, second) => second.length - first.length);
-});
+    getCurrencySymbol(currency, locale),
+    getCurrencySymbol(currency, 'en-CA'),
+    getCurrencySymbol(currency, 'en-US'),
+    getCurrencySymbol(currency, 'en-US', 'narrowSymbol'),
+  ]
+    .map(normalizeText)
+    .sort((first, second) => second.length - first.length);
+}
 
 /** Removes only a symbol of `currency`, so "€20" is never stored as 20 dollars. */
 function removeCurrencySymbol(text: string, currency: string, locale: string): string {

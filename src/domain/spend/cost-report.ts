@@ -1,4 +1,4 @@
-import type { CatalogService } from '../catalog/catalog';
+import { SERVICE_CATEGORY_LABELS, type CatalogService } from '../catalog/catalog';
 import { getMonth, type DateRange } from '../dates/calendar-date';
 import type { Project } from '../records/project';
 import {
@@ -50,6 +50,14 @@ export function getBreakdownKey(source: ChargeSource | undefined, dimension: Bre
   if (!source) return '';
   if (dimension === 'project') return source.project.id;
   return dimension === 'service' ? source.service.id : source.service.category;
+}
+
+export function getBreakdownLabel(
+  { project, service }: ChargeSource,
+  dimension: BreakdownDimension,
+) {
+  if (dimension === 'project') return project.name;
+  return dimension === 'service' ? service.name : SERVICE_CATEGORY_LABELS[service.category];
 }
 
 /** `input.charges` are dated inside `input.range`, oldest first. */

@@ -80,3 +80,13 @@ export function hasEndedBefore({ endDate }: PlanSchedule, date: string): boolean
 export function isPlanActive(plan: PlanSchedule, date: string): boolean {
   return plan.startDate <= date && !hasEndedBefore(plan, date);
 }
+
+export function sortEndedPlansLast<Plan extends PlanSchedule>(
+  plans: readonly Plan[],
+  today: string,
+): Plan[] {
+  return [
+    ...plans.filter((plan) => !hasEndedBefore(plan, today)),
+    ...plans.filter((plan) => hasEndedBefore(plan, today)),
+  ];
+}

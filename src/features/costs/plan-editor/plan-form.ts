@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { getLaterDate } from '@/domain/dates/calendar-date';
@@ -24,6 +25,8 @@ export interface PlanFormValues extends AmountValues {
   /** The typed number of days. */
   remindDaysBefore: string;
 }
+
+export type PlanForm = UseFormReturn<PlanFormValues, unknown, z.output<typeof planSchema>>;
 
 export interface PlanFormContext {
   /** Null for a new plan. */

@@ -1,0 +1,3 @@
+export { TabStackLayout as default } from '@/ui/navigation/layouts';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,5 @@
+import { CostsScreen } from '@/features/costs/overview/costs-screen';
+
+export default function CostsRoute() {
+  return <CostsScreen />;
+}

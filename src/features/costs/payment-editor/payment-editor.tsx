@@ -1,0 +1,170 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useController, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { useDatabase } from '@/db/database-context';
+import { createPayment, deletePayment, updatePayment } from '@/db/repositories/payments';
+import { PAYMENT_KINDS, type PaymentInput } from '@/domain/records/payment';
+import type { Plan } from '@/domain/records/plan';
+import { ProjectServiceField } from '@/features/services/project-service-field';
+import type { PaymentEditorData } from '@/operations/costs/load-editor-data';
+import { useDependencies } from '@/platform/dependencies-context';
+import {
+  DateRow,
+  DeleteRow,
+  FormSheet,
+  Section,
+  SegmentedControl,
+  showToast,
+  TextField,
+} from '@/ui';
+
+import { KIND_LABELS } from '../cost-labels';
+import type { PaymentEditorParams } from '../cost-routes';
+import { AmountField } from '../forms/amount-field';
+import { useToday } from '../use-today';
+import { PaymentEffectNotice } from './payment-effect-notice';
+import {
+  createNewPaymentValues,
+  createPaymentFormSchema,
+  createSavedPaymentValues,
+  formatPlanAmountInput,
+} from './payment-form';
+import { PlanField } from './plan-field';
+
+const KIND_OPTIONS = PAYMENT_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
+const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+export function PaymentEditor({
+  data,
+  params,
+}: {
+  data: PaymentEditorData;
+  params: PaymentEditorParams;
+}) {
+  const { payment, plans, usedCurrencies } = data;
+  const database = useDatabase();
+  const { locale, currency: deviceCurrency } = useDependencies().localization;
+  const today = useToday();
+
+  const newPaymentDefaults = {
+    plan: plans.find(({ id }) => id === params.planId),
+    projectServiceId: params.projectServiceId ?? '',
+    currency: usedCurrencies[0] ?? deviceCurrency,
+    paidOn: params.paidOn ?? today,
+    today,
+  };
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(createPaymentFormSchema(payment, locale)),
+    defaultValues: payment
+      ? createSavedPaymentValues(payment, locale)
+      : createNewPaymentValues(newPaymentDefaults, locale),
+  });
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const { field: amountField } = useController({ control, name: 'amountText' });
+  const [currency, kind, planId, paidOn] = useWatch({
+    control,
+    name: ['currency', 'kind', 'planId', 'paidOn'],
+  });
+  const plan = plans.find(({ id }) => id === planId);
+
+  function changeCurrency(nextCurrency: string) {
+    form.setValue('currency', nextCurrency, EDIT_OPTIONS);
+    if (form.getValues('amountText') !== '') void form.trigger('amountText');
+  }
+
+  function changePlan(nextPlan: Plan | undefined) {
+    form.setValue('planId', nextPlan?.id ?? null, EDIT_OPTIONS);
+    if (!nextPlan) return;
+    form.setValue('projectServiceId', nextPlan.projectServiceId, EDIT_OPTIONS);
+    if (!payment && !form.getFieldState('kind').isTouched) form.setValue('kind', 'payment');
+    const previousPlanAmountText = plan && formatPlanAmountInput(plan, paidOn, locale);
+    if (amountField.value === '' || (!payment && amountField.value === previousPlanAmountText)) {
+      form.setValue('amountText', formatPlanAmountInput(nextPlan, paidOn, locale));
+    }
+    changeCurrency(nextPlan.currency);
+  }
+
+  async function savePayment(input: PaymentInput) {
+    await (payment ? updatePayment(database, payment.id, input) : createPayment(database, input));
+    showToast(`${KIND_LABELS[input.kind]} saved`);
+  }
+
+  return (
+    <FormSheet
+      title={`${payment ? 'Edit' : 'New'} ${KIND_LABELS[kind].toLowerCase()}`}
+      form={form}
+      isSaveDisabled={Object.keys(errors).length > 0}
+      onSave={savePayment}
+    >
+      <AmountField
+        inputRef={amountField.ref}
+        amountText={amountField.value}
+        onChangeAmountText={amountField.onChange}
+        currency={currency}
+        onChangeCurrency={plan ? undefined : changeCurrency}
+        usedCurrencies={usedCurrencies}
+        error={errors.amountText?.message}
+        autoFocus={!payment && !plan}
+      />
+      <SegmentedControl
+        label="Kind"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={(nextKind) =>
+          form.setValue('kind', nextKind, { shouldDirty: true, shouldTouch: true })
+        }
+      />
+      <Section>
+        {plans.length > 0 && (
+          <PlanField data={data} plan={plan} today={today} onChange={changePlan} />
+        )}
+        <Controller
+          control={control}
+          name="projectServiceId"
+          render={({ field, fieldState }) => (
+            <ProjectServiceField
+              projectId={params.projectId}
+              value={field.value || null}
+              onChange={(id) => field.onChange(id ?? '')}
+              error={fieldState.error?.message}
+              isReadOnly={plan !== undefined}
+            />
+          )}
+        />
+        <DateRow
+          label="Date"
+          value={paidOn}
+          onChange={(date) => form.setValue('paidOn', date, EDIT_OPTIONS)}
+          error={errors.paidOn?.message}
+        />
+      </Section>
+      <PaymentEffectNotice form={form} data={data} today={today} onLinkPlan={changePlan} />
+      <Section>
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="Invoice number, what it was for"
+          multiline
+        />
+      </Section>
+      {payment && (
+        <Section>
+          <DeleteRow
+            label={`Delete ${KIND_LABELS[payment.kind].toLowerCase()}`}
+            confirmation={{
+              title: `Delete this ${KIND_LABELS[payment.kind].toLowerCase()}?`,
+              message:
+                payment.planId && payment.kind === 'payment'
+                  ? 'If no other payment covers its period, the estimate counts again.'
+                  : 'It is removed from every total.',
+            }}
+            onDelete={() => deletePayment(database, payment.id)}
+          />
+        </Section>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { isCalendarDate } from '@/domain/dates/calendar-date';
+import { formatAmountInput } from '@/domain/money/format-money';
+import { paymentSchema, type Payment, type PaymentKind } from '@/domain/records/payment';
+import type { Plan } from '@/domain/records/plan';
+import { getPlanAmount } from '@/domain/spend/plan-prices';
+
+import { parseAmountValues, parseCostForm, type AmountValues } from '../forms/parse-cost-form';
+
+export interface PaymentFormValues extends AmountValues {
+  planId: string | null;
+  projectServiceId: string;
+  paidOn: string;
+  kind: PaymentKind;
+  note: string;
+}
+
+export type PaymentForm = UseFormReturn<PaymentFormValues, unknown, z.output<typeof paymentSchema>>;
+
+interface NewPaymentDefaults {
+  plan: Plan | undefined;
+  projectServiceId: string;
+  currency: string;
+  /** A route parameter, which is ignored unless it is a valid date. */
+  paidOn: string;
+  today: string;
+}
+
+export function formatPlanAmountInput(plan: Plan, date: string, locale: string): string {
+  return formatAmountInput(getPlanAmount(plan, date), plan.currency, locale);
+}
+
+export function createNewPaymentValues(
+  defaults: NewPaymentDefaults,
+  locale: string,
+): PaymentFormValues {
+  const { plan } = defaults;
+  const paidOn = isCalendarDate(defaults.paidOn) ? defaults.paidOn : defaults.today;
+  return {
+    planId: plan?.id ?? null,
+    projectServiceId: (plan ?? defaults).projectServiceId,
+    amountText: plan ? formatPlanAmountInput(plan, paidOn, locale) : '',
+    currency: (plan ?? defaults).currency,
+    paidOn,
+    kind: plan ? 'payment' : 'purchase',
+    note: '',
+  };
+}
+
+export function createSavedPaymentValues(payment: Payment, locale: string): PaymentFormValues {
+  const { planId, projectServiceId, amountMinor, currency, paidOn, kind, note } = payment;
+  const amountText = formatAmountInput(amountMinor, currency, locale);
+  return { planId, projectServiceId, amountText, currency, paidOn, kind, note };
+}
+
+export function createPaymentFormSchema(payment: Payment | null, locale: string) {
+  return z
+    .custom<PaymentFormValues>()
+    .transform((values, issues) =>
+      parseCostForm(
+        issues,
+        parseAmountValues(values, payment, locale),
+        paymentSchema,
+        (amountMinor) => ({ ...values, amountMinor }),
+      ),
+    );
+}

@@ -1,0 +1,145 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { Controller, useController, useForm, useFormState, useWatch } from 'react-hook-form';
+
+import { useDatabase } from '@/db/database-context';
+import { createPlan, updatePlan } from '@/db/repositories/plans';
+import { getLaterDate } from '@/domain/dates/calendar-date';
+import { PLAN_PERIODS, type PlanInput, type PlanPeriod } from '@/domain/records/plan';
+import { getDefaultRemindDays } from '@/domain/spend/plan-reminders';
+import { ProjectServiceField } from '@/features/services/project-service-field';
+import type { PlanEditorData } from '@/operations/costs/load-editor-data';
+import { useDependencies } from '@/platform/dependencies-context';
+import { DateRow, FormSheet, OptionalDateRow, Section, SegmentedControl, TextField } from '@/ui';
+
+import { PERIOD_LABELS } from '../cost-labels';
+import type { PlanEditorParams } from '../cost-routes';
+import { AmountField } from '../forms/amount-field';
+import { useToday } from '../use-today';
+import { PlanActionsSection } from './plan-actions-section';
+import { createPlanFormSchema, createPlanFormValues } from './plan-form';
+import { PlanPriceSections } from './plan-price-sections';
+import { PlanReminderSection } from './plan-reminder-section';
+
+const PERIOD_OPTIONS = PLAN_PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
+
+export function PlanEditor({ data, params }: { data: PlanEditorData; params: PlanEditorParams }) {
+  const database = useDatabase();
+  const { locale, currency: deviceCurrency } = useDependencies().localization;
+  const today = useToday();
+  // A changed amount is detected against the plan and the date with which the editor opened.
+  const [context] = useState({ plan: data.plan, today, locale });
+  const { plan } = context;
+
+  const form = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(createPlanFormSchema(context)),
+    defaultValues: createPlanFormValues(context, {
+      projectServiceId: params.projectServiceId ?? '',
+      currency: data.usedCurrencies[0] ?? deviceCurrency,
+    }),
+  });
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const { field: amountField } = useController({ control, name: 'amountText' });
+  const [currency, period, startDate] = useWatch({
+    control,
+    name: ['currency', 'period', 'startDate'],
+  });
+
+  function changeCurrency(nextCurrency: string) {
+    form.setValue('currency', nextCurrency, { shouldDirty: true });
+    if (amountField.value !== '') void form.trigger('amountText');
+  }
+
+  function changePeriod(nextPeriod: PlanPeriod) {
+    if (form.getValues('remindDaysBefore') === String(getDefaultRemindDays(period))) {
+      form.setValue('remindDaysBefore', String(getDefaultRemindDays(nextPeriod)));
+    }
+    form.setValue('period', nextPeriod, { shouldDirty: true });
+  }
+
+  async function savePlan(input: PlanInput) {
+    await (plan ? updatePlan(database, plan.id, input) : createPlan(database, input));
+  }
+
+  return (
+    <FormSheet
+      title={plan ? 'Edit plan' : 'New plan'}
+      form={form}
+      isSaveDisabled={Object.keys(errors).length > 0}
+      onSave={savePlan}
+    >
+      <AmountField
+        inputRef={amountField.ref}
+        amountText={amountField.value}
+        onChangeAmountText={amountField.onChange}
+        currency={currency}
+        onChangeCurrency={changeCurrency}
+        usedCurrencies={data.usedCurrencies}
+        error={errors.amountText?.message}
+        autoFocus={!plan}
+      />
+      <SegmentedControl
+        label="Billing period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={changePeriod}
+      />
+      {plan && <PlanPriceSections form={form} context={context} plan={plan} />}
+      <Section>
+        <Controller
+          control={control}
+          name="projectServiceId"
+          render={({ field, fieldState }) => (
+            <ProjectServiceField
+              projectId={params.projectId}
+              value={field.value || null}
+              onChange={(id) => field.onChange(id ?? '')}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <TextField control={control} name="name" label="Name" placeholder="Optional, like Pro" />
+      </Section>
+      <Section>
+        <Controller
+          control={control}
+          name="startDate"
+          rules={{ deps: 'endDate' }}
+          render={({ field, fieldState }) => (
+            <DateRow
+              label="Starts"
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="endDate"
+          render={({ field, fieldState }) => (
+            <OptionalDateRow
+              label="Ends"
+              emptyText="Never"
+              initialDate={getLaterDate(today, startDate)}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Section>
+      <PlanReminderSection form={form} />
+      {plan && (
+        <PlanActionsSection
+          form={form}
+          plan={plan}
+          paymentCount={data.paymentCount}
+          today={today}
+        />
+      )}
+    </FormSheet>
+  );
+}

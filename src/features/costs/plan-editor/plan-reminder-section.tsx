@@ -1,0 +1,37 @@
+import { useWatch } from 'react-hook-form';
+
+import { useReminders } from '@/features/reminders/reminders-context';
+import { useRequestReminderPermission } from '@/features/reminders/use-request-reminder-permission';
+import { Section, SwitchRow, TextField } from '@/ui';
+
+import type { PlanForm } from './plan-form';
+
+export function PlanReminderSection({ form }: { form: PlanForm }) {
+  const { permission } = useReminders();
+  const requestPermission = useRequestReminderPermission();
+  const hasReminder = useWatch({ control: form.control, name: 'hasReminder' });
+  const footer =
+    permission === 'denied'
+      ? 'Notifications are off for Stacktally. Allow them in Settings to get this reminder.'
+      : 'The reminder arrives at 09:00.';
+
+  function toggleReminder(isOn: boolean) {
+    form.setValue('hasReminder', isOn, { shouldDirty: true });
+    void form.trigger('remindDaysBefore');
+    if (isOn) void requestPermission();
+  }
+
+  return (
+    <Section footer={hasReminder ? footer : undefined}>
+      <SwitchRow title="Remind me before it renews" value={hasReminder} onChange={toggleReminder} />
+      {hasReminder && (
+        <TextField
+          control={form.control}
+          name="remindDaysBefore"
+          label="Days before"
+          kind="integer"
+        />
+      )}
+    </Section>
+  );
+}
