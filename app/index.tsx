@@ -1,7 +1,1 @@
-import { Redirect } from 'expo-router';
-
-import { HOME_ROUTE } from '@/ui/navigation/routes';
-
-export default function IndexRoute() {
-  return <Redirect href={HOME_ROUTE} />;
-}
+export { LaunchRedirect as default } from '@/ui/navigation/launch-redirect';

@@ -1,4 +1,5 @@
-import { useNavigation, useRoute } from 'expo-router';
+import { useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { StyleSheet, View } from 'react-native';
 
 import { ContentColumn, IconButton, sizes, spacing, Text, useCloseScreen } from '@/ui';
@@ -8,7 +9,7 @@ import type { HeaderProps } from '@/ui/system-controls/system-controls';
 export function PreviewHeader({ title, titleStyle = 'inline', actions = [] }: HeaderProps) {
   const closeScreen = useCloseScreen();
   const routeKey = useRoute().key;
-  const canGoBack = useNavigation().getState()?.routes[0]?.key !== routeKey;
+  const canGoBack = useNavigationState((state) => state.routes[0]?.key !== routeKey);
   return (
     <ContentColumn style={styles.header}>
       <View style={styles.bar}>

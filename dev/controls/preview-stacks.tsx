@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useColors } from '@/ui';
 import { isSheetRoute } from '@/ui/navigation/routes';
 
-import { PreviewStylesheet } from './preview-stylesheet';
-
 /** Keeps the keyboard focus out of a screen that a sheet or another tab covers. */
 function FocusScope({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
@@ -32,7 +30,6 @@ function SheetPresentation({ children }: { children: ReactNode }) {
 export function PreviewRootStack() {
   return (
     <View role="main" style={styles.root}>
-      <PreviewStylesheet />
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,

@@ -5,6 +5,7 @@ import { useOperationContext } from '@/operations/operation-context';
 import { AppRoot } from '@/root/app-root';
 
 import { previewControls } from '../controls/preview-controls';
+import { PreviewStylesheet } from '../controls/preview-stylesheet';
 import { DevMenu } from '../menu/dev-menu';
 import { loadSampleData } from '../sample-data/load-sample-data';
 import { createPreviewDependencies } from './preview-dependencies';
@@ -29,13 +30,16 @@ function PreviewHandlePublisher() {
 
 export default function PreviewApp() {
   return (
-    <AppRoot dependencies={dependencies} controls={previewControls}>
-      <PreviewHandlePublisher />
-      {!settings.isDevMenuHidden && (
-        <DevMenu billing={dependencies.billing}>
-          <StandInOutcomes dependencies={dependencies} />
-        </DevMenu>
-      )}
-    </AppRoot>
+    <>
+      <PreviewStylesheet />
+      <AppRoot dependencies={dependencies} controls={previewControls}>
+        <PreviewHandlePublisher />
+        {!settings.isDevMenuHidden && (
+          <DevMenu billing={dependencies.billing}>
+            <StandInOutcomes dependencies={dependencies} />
+          </DevMenu>
+        )}
+      </AppRoot>
+    </>
   );
 }

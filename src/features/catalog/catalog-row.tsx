@@ -43,7 +43,7 @@ export function CatalogRow({ service, isAttached, isSelected, onToggle, onEdit }
       menuItems={service.isCustom ? customServiceItems : undefined}
       {...(isAttached
         ? { badge: { label: 'Added', tone: 'success' } }
-        : { accessibilityLabel: service.name, isSelected, onPress: onToggle })}
+        : { isSelected, onPress: onToggle })}
     />
   );
 }

@@ -29,7 +29,8 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   const { locale } = useDependencies().localization;
   const spend = formatMonthlyTotals(monthlyTotals, locale);
   const serviceCount = formatCount(services.length, 'service');
-  const labelParts = [project.name, project.category, serviceCount, spend && `${spend} per month`];
+  const spendCaption = spend === '' ? 'No costs' : 'per month';
+  const labelParts = [project.name, project.category, spend, spendCaption, serviceCount];
 
   return (
     <PressableScale
@@ -56,7 +57,7 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
               </Text>
             )}
             <Text variant="footnote" color="secondaryText">
-              {spend === '' ? 'No costs' : 'per month'}
+              {spendCaption}
             </Text>
           </View>
         </View>

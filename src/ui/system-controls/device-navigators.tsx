@@ -31,6 +31,7 @@ export function DeviceRootStack() {
       screenOptions={({ route }) => (isSheetRoute(route.name) ? SHEET_OPTIONS : headerOptions)}
     >
       <Stack.Screen name={TABS_ROUTE_NAME} options={{ headerShown: false }} />
+      <Stack.Screen name="index" options={{ headerShown: false, animation: 'none' }} />
     </Stack>
   );
 }

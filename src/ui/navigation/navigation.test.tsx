@@ -1,0 +1,43 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createTestContext } from '../../../test/create-test-context';
+import { createTestStack } from '../../../test/create-test-stack';
+import { renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
+
+test('launches on Projects with nothing to go back to', async () => {
+  const app = await renderApp();
+  await screen.findByText('No projects yet');
+  expect(app.getPathname()).toBe('/projects');
+  expect(router.canGoBack()).toBe(false);
+});
+
+test('opens a tab without stacking its first screen twice', async () => {
+  await renderApp();
+  await screen.findByText('No projects yet');
+  await act(async () => router.navigate('/settings'));
+  expect(screen.getAllByText('Stacktally Pro', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test('goes back from a deep link to the first screen of its tab', async () => {
+  const context = await createTestContext();
+  const { projectServiceId } = await createTestStack(context.database);
+  const app = await renderApp({ context, path: `/projects/service/${projectServiceId}` });
+  await screen.findByText('Acme · Cloud');
+  await act(async () => router.back());
+  expect(app.getPathname()).toBe('/projects');
+});
+
+test('closes a deep-linked sheet to Projects', async () => {
+  const app = await renderApp({ path: '/sheets/new-project' });
+  await pressButton('Close');
+  expect(app.getPathname()).toBe('/projects');
+});
+
+test('leads from an unknown link to Projects', async () => {
+  const app = await renderApp({ path: '/unknown' });
+  await pressButton('Go to Projects');
+  expect(app.getPathname()).toBe('/projects');
+  expect(router.canGoBack()).toBe(false);
+});

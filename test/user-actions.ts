@@ -1,0 +1,10 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Replaces the text of the input that has `label`. */
+export async function enterText(label: string, text: string) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
