@@ -29,7 +29,10 @@ export async function writeVariables(
   environment: Environment,
   writes: readonly VariableWrite[],
 ): Promise<void> {
-  const secretWrites = writes.map(toSecretWrite);
+  const newlyLinkedIds = new Set(
+    writes.flatMap(({ content }) => (content.kind === 'link' ? content.credentialId : [])),
+  );
+  const secretWrites = writes.map((write) => toSecretWrite(write, newlyLinkedIds));
   const credentialIds = await storeSecrets(
     transaction,
     dependencies,
@@ -50,17 +53,14 @@ export async function writeVariables(
   if (inputs.length > 0) await createVariables(transaction, inputs);
 }
 
-function toSecretWrite(write: VariableWrite): SecretWrite | null {
+function toSecretWrite(write: VariableWrite, newlyLinkedIds: Set<string>): SecretWrite | null {
   const { key, projectServiceId, content, replacedVariable } = write;
   if (content.kind !== 'secret') return null;
   const credentialId = replacedVariable?.credentialId ?? null;
-  return {
-    key,
-    projectServiceId,
-    credentialId,
-    plaintext: content.value,
-    rotation: content.rotation,
-  };
+  // Another write links to this credential for its present value, which must therefore stay.
+  const isNewlyLinked = credentialId !== null && newlyLinkedIds.has(credentialId);
+  const rotation = isNewlyLinked ? 'never' : content.rotation;
+  return { key, projectServiceId, credentialId, plaintext: content.value, rotation };
 }
 
 function getValueFields(content: VariableContent, secretCredentialId: string | null | undefined) {

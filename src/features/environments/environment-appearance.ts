@@ -1,0 +1,13 @@
+import type { IconName, TileColor } from '@/ui';
+
+interface EnvironmentAppearance {
+  icon: IconName;
+  iconColor: TileColor;
+}
+
+export function getEnvironmentAppearance(name: string): EnvironmentAppearance {
+  if (/^(prod|live)/i.test(name)) return { icon: 'rocket', iconColor: 'green' };
+  if (/^(stag|test|preview|qa|sandbox)/i.test(name)) return { icon: 'flask', iconColor: 'amber' };
+  if (/^(dev|local)/i.test(name)) return { icon: 'laptop', iconColor: 'blue' };
+  return { icon: 'layers', iconColor: 'indigo' };
+}

@@ -1,0 +1,142 @@
+import { useState } from 'react';
+
+import { useQuery } from '@/db/use-query';
+import { dotenvTargetSchema, type DotenvTarget } from '@/domain/dotenv/dotenv-target';
+import { formatCount } from '@/domain/format-count';
+import { formatKeyList } from '@/domain/variables/format-key-list';
+import {
+  findProjectEnvironments,
+  type EnvironmentContents,
+} from '@/operations/variables/load-environments';
+import { Banner, Button, EmptyState, QueryScreen, Row, Section, SelectRow, Sheet } from '@/ui';
+
+import { getEnvironmentAppearance } from '../environment-appearance';
+import { ExportProblems } from './export-problems';
+import { TARGET_LABELS } from './target-labels';
+import { useExport } from './use-export';
+
+const TITLE = 'Export .env';
+const TARGETS = dotenvTargetSchema.options;
+
+interface ExportScreenProps {
+  projectId: string;
+  environmentId?: string;
+}
+
+export function ExportScreen(props: ExportScreenProps) {
+  const query = useQuery(findProjectEnvironments, props.projectId);
+  return (
+    <QueryScreen query={query} recordName="project" isSheet>
+      {(environments) => <ExportSheet {...props} environments={environments} />}
+    </QueryScreen>
+  );
+}
+
+function ExportSheet(props: ExportScreenProps & { environments: EnvironmentContents[] }) {
+  const { environments } = props;
+  const [selectedId, setSelectedId] = useState(props.environmentId);
+  const { target, setTarget, result, ...exporter } = useExport(props.projectId);
+  const selected =
+    environments.find(({ id }) => id === selectedId) ??
+    environments.find(({ variables }) => variables.length > 0);
+  const dependentKeys = result && 'dependentKeys' in result ? result.dependentKeys : null;
+
+  if (!selected) {
+    return (
+      <Sheet title={TITLE}>
+        <EmptyState
+          icon="document"
+          title="Nothing to export yet"
+          message="Add variables to one of this project’s environments first."
+        />
+      </Sheet>
+    );
+  }
+
+  function selectEnvironment(environmentId: string) {
+    setSelectedId(environmentId);
+    exporter.clearResult();
+  }
+
+  const exportButton = (
+    <Button
+      label={`Export ${selected.name}`}
+      icon="share"
+      isBusy={exporter.isExporting}
+      isDisabled={selected.variables.length === 0 || (dependentKeys !== null && target === null)}
+      onPress={() => exporter.startExport(selected.id)}
+    />
+  );
+
+  return (
+    <Sheet title={TITLE} errorMessage={exporter.errorMessage} footer={exportButton}>
+      {result && <ExportProblems result={result} />}
+      {dependentKeys && (
+        <TargetQuestion dependentKeys={dependentKeys} value={target} onChange={setTarget} />
+      )}
+      <Section
+        title="Environment"
+        footer="Secrets are decrypted into the file. Stacktally deletes its copy after you share it."
+      >
+        {environments.map(({ id, name, variables }) => (
+          <Row
+            key={id}
+            title={name}
+            subtitle={describeContents(variables)}
+            {...getEnvironmentAppearance(name)}
+            selectionRole="radio"
+            isSelected={id === selected.id}
+            onPress={() => selectEnvironment(id)}
+          />
+        ))}
+      </Section>
+      {!dependentKeys && target !== null && (
+        <Section footer="Applies to values with quotes, backslashes, $ or line breaks.">
+          <SelectRow
+            label="Read by"
+            options={TARGETS.map((value) => ({ value, label: TARGET_LABELS[value].title }))}
+            value={target}
+            onChange={setTarget}
+          />
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+function describeContents(variables: EnvironmentContents['variables']): string {
+  if (variables.length === 0) return 'No variables';
+  const encryptedCount = variables.filter(({ credentialId }) => credentialId !== null).length;
+  const total = formatCount(variables.length, 'variable');
+  return encryptedCount === 0 ? total : `${total} · ${encryptedCount} encrypted`;
+}
+
+interface TargetQuestionProps {
+  dependentKeys: readonly string[];
+  value: DotenvTarget | null;
+  onChange: (target: DotenvTarget) => void;
+}
+
+function TargetQuestion({ dependentKeys, value, onChange }: TargetQuestionProps) {
+  return (
+    <>
+      <Banner
+        tone="neutral"
+        icon="info"
+        title="What will read this file?"
+        message={`Tools disagree about escapes, so the answer changes how these are written: ${formatKeyList(dependentKeys)}.`}
+      />
+      <Section footer="Your choice is remembered for this project.">
+        {TARGETS.map((target) => (
+          <Row
+            key={target}
+            {...TARGET_LABELS[target]}
+            selectionRole="radio"
+            isSelected={target === value}
+            onPress={() => onChange(target)}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}
