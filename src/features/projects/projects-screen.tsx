@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useQuery } from '@/db/use-query';
 import { useToday } from '@/features/costs/use-today';
+import { useSearchResults } from '@/features/search/use-search-results';
 import { loadProjectSummaries } from '@/operations/projects/load-project-summaries';
 import { ListScreen, QueryView, SearchField } from '@/ui';
 
@@ -13,29 +14,29 @@ export function ProjectsScreen() {
   const router = useRouter();
   const query = useQuery(loadProjectSummaries, useToday());
   const [searchText, setSearchText] = useState('');
+  const searchResults = useSearchResults(searchText);
   const summaries = query.status === 'success' ? query.data : [];
+  const openNewProject = () => router.navigate('/sheets/new-project');
 
+  const screenProps = {
+    title: 'Projects',
+    titleStyle: 'large',
+    actions: [{ label: 'New project', icon: 'add', onPress: openNewProject }],
+    header: (summaries.length > 0 || searchText !== '') && (
+      <SearchField
+        label="Search"
+        placeholder="Projects, services, variables"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    ),
+  } as const;
+
+  // Both branches render a `ListScreen`, so the search field stays mounted and keeps its focus.
+  if (searchText.trim() !== '') return <ListScreen {...screenProps} {...searchResults} />;
   return (
     <ListScreen
-      title="Projects"
-      titleStyle="large"
-      actions={[
-        {
-          label: 'New project',
-          icon: 'add',
-          onPress: () => router.navigate('/sheets/new-project'),
-        },
-      ]}
-      header={
-        summaries.length > 0 && (
-          <SearchField
-            label="Search"
-            placeholder="Projects, services, variables"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        )
-      }
+      {...screenProps}
       itemLayout="cards"
       sections={[{ key: 'projects', items: summaries }]}
       getKey={({ project }) => project.id}

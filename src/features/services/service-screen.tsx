@@ -7,6 +7,8 @@ import { useQuery } from '@/db/use-query';
 import { SERVICE_CATEGORY_LABELS } from '@/domain/catalog/catalog';
 import type { ProjectService } from '@/domain/records/project-service';
 import { ServiceLogo } from '@/features/catalog/service-logo';
+import { ServiceCostsSection } from '@/features/costs/service-costs-section';
+import { ServiceCredentialsSection } from '@/features/credentials/service-credentials-section';
 import { Hero, QueryScreen, Screen, showToast, sizes, useCloseScreen } from '@/ui';
 
 import { ServiceNotesSection } from './service-notes-section';
@@ -51,6 +53,8 @@ function LoadedService({ service, projectName, highlightedVariableId }: LoadedSe
         title={catalogService.name}
         subtitle={`${projectName} · ${SERVICE_CATEGORY_LABELS[catalogService.category]}`}
       />
+      <ServiceCostsSection projectServiceId={service.id} />
+      <ServiceCredentialsSection projectServiceId={service.id} />
       <ServiceNotesSection service={service} />
     </Screen>
   );

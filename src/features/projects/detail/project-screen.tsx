@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 
 import { useQuery } from '@/db/use-query';
+import { ProjectArchitectureSection } from '@/features/architecture-map/project-architecture-section';
+import { ProjectCostsSection } from '@/features/costs/project-costs-section';
 import { useToday } from '@/features/costs/use-today';
 import { loadProjectDetail, type ProjectDetail } from '@/operations/projects/load-project-detail';
 import { QueryScreen, Screen } from '@/ui';
@@ -43,6 +45,8 @@ function LoadedProject({ detail }: { detail: ProjectDetail }) {
       <ProjectHeader project={project} />
       <ProjectStats detail={detail} />
       <ServicesSection detail={detail} />
+      <ProjectArchitectureSection projectId={project.id} />
+      <ProjectCostsSection projectId={project.id} />
       <LinksSection links={project.links} onEdit={openEditor} />
     </Screen>
   );
