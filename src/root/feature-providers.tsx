@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { BillingProvider } from '@/features/billing/billing-provider';
 import { LockProvider } from '@/features/lock/lock-provider';
+import { McpProvider } from '@/features/mcp-settings/mcp-provider';
 import { RemindersProvider } from '@/features/reminders/reminders-provider';
 
 /** Everything that holds state or runs in the background. Wipe Data unmounts all of it. */
@@ -9,7 +10,9 @@ export function FeatureProviders({ children }: PropsWithChildren) {
   return (
     <BillingProvider>
       <LockProvider>
-        <RemindersProvider>{children}</RemindersProvider>
+        <RemindersProvider>
+          <McpProvider>{children}</McpProvider>
+        </RemindersProvider>
       </LockProvider>
     </BillingProvider>
   );

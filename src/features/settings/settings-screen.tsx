@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useSettings } from '@/db/use-settings';
 import { LockSettingsRow } from '@/features/lock/lock-settings-row';
+import { McpSettingsSection } from '@/features/mcp-settings/mcp-settings-section';
 import { RemindersSettingsRow } from '@/features/reminders/reminders-settings-row';
 import { QueryView, Row, Screen, Section } from '@/ui';
 
@@ -29,6 +30,7 @@ export function SettingsScreen() {
               <LockSettingsRow />
               <RemindersSettingsRow />
             </Section>
+            <McpSettingsSection />
             <Section title="Your data">
               <Row
                 icon="delete"
