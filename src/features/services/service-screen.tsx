@@ -9,6 +9,7 @@ import type { ProjectService } from '@/domain/records/project-service';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import { ServiceCostsSection } from '@/features/costs/service-costs-section';
 import { ServiceCredentialsSection } from '@/features/credentials/service-credentials-section';
+import { ServiceVariablesSection } from '@/features/environments/service-variables-section';
 import { Hero, QueryScreen, Screen, showToast, sizes, useCloseScreen } from '@/ui';
 
 import { ServiceNotesSection } from './service-notes-section';
@@ -54,6 +55,10 @@ function LoadedService({ service, projectName, highlightedVariableId }: LoadedSe
         subtitle={`${projectName} · ${SERVICE_CATEGORY_LABELS[catalogService.category]}`}
       />
       <ServiceCostsSection projectServiceId={service.id} />
+      <ServiceVariablesSection
+        projectServiceId={service.id}
+        highlightedVariableId={highlightedVariableId}
+      />
       <ServiceCredentialsSection projectServiceId={service.id} />
       <ServiceNotesSection service={service} />
     </Screen>

@@ -4,6 +4,7 @@ import { useQuery } from '@/db/use-query';
 import { ProjectArchitectureSection } from '@/features/architecture-map/project-architecture-section';
 import { ProjectCostsSection } from '@/features/costs/project-costs-section';
 import { useToday } from '@/features/costs/use-today';
+import { ProjectEnvironmentsSection } from '@/features/environments/project-environments-section';
 import { loadProjectDetail, type ProjectDetail } from '@/operations/projects/load-project-detail';
 import { QueryScreen, Screen } from '@/ui';
 
@@ -45,6 +46,7 @@ function LoadedProject({ detail }: { detail: ProjectDetail }) {
       <ProjectHeader project={project} />
       <ProjectStats detail={detail} />
       <ServicesSection detail={detail} />
+      <ProjectEnvironmentsSection projectId={project.id} />
       <ProjectArchitectureSection projectId={project.id} />
       <ProjectCostsSection projectId={project.id} />
       <LinksSection links={project.links} onEdit={openEditor} />
