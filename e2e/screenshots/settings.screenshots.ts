@@ -48,3 +48,13 @@ test('dev menu', async ({ page }) => {
   await page.getByRole('button', { name: 'Dev menu' }).click();
   await saveScreenshot(page, 'dev-menu');
 });
+
+test('Wipe Data', async ({ page }) => {
+  await openPreview(page, { hasSampleData: true, path: '/sheets/wipe-data' });
+  await saveScreenshot(page, 'wipe-data');
+
+  await page.getByLabel('Type WIPE to confirm').fill('WIPE');
+  await page.getByRole('button', { name: 'Wipe all data' }).click();
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await saveScreenshot(page, 'wipe-data-done');
+});

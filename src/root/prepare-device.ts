@@ -1,10 +1,24 @@
 import type { OperationContext } from '@/operations/operation-context';
 import { loadWipeRequest, wipeDevice } from '@/operations/wipe/wipe-device';
+import { recordPendingCloudWipe } from '@/sync/pending-cloud-wipe';
 
-/** Runs before any feature starts: carries out a requested wipe and deletes leftover exports. */
-export async function prepareDevice(context: OperationContext): Promise<{ wasWiped: boolean }> {
-  const wipeRequest = await loadWipeRequest(context.dependencies);
-  if (wipeRequest) await wipeDevice(context);
-  await context.dependencies.fileSharing.deleteTemporaryFiles();
-  return { wasWiped: wipeRequest !== null };
+export type WipeOutcome = 'not-requested' | 'complete' | 'cloud-keys-remain';
+
+/** Runs before any feature starts: deletes leftover exports and carries out a requested wipe. */
+export async function prepareDevice(context: OperationContext): Promise<WipeOutcome> {
+  const { dependencies } = context;
+  const wipeRequest = await loadWipeRequest(dependencies);
+  if (!wipeRequest) {
+    await dependencies.fileSharing.deleteTemporaryFiles();
+    return 'not-requested';
+  }
+
+  let outcome: WipeOutcome = 'complete';
+  if (wipeRequest.includesCloudCopy) {
+    await recordPendingCloudWipe(context);
+    // A device with no cloud keychain must still be able to erase itself.
+    await dependencies.cloudKeyStore.deleteAllKeys().catch(() => (outcome = 'cloud-keys-remain'));
+  }
+  await wipeDevice(context);
+  return outcome;
 }

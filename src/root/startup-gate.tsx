@@ -22,10 +22,12 @@ export function StartupGate({ children }: PropsWithChildren) {
     if (phase.status === 'starting' || phase.status === 'wiping') void start();
     else hideSplashScreen();
 
-    if (phase.status === 'ready' && phase.wasWiped) {
+    if (phase.status === 'ready' && phase.wipeOutcome !== 'not-requested') {
       // A new navigator opens the link that launched the app, whose record is now gone.
       router.dismissTo(HOME_ROUTE);
-      showToast('All data was erased.');
+      if (phase.wipeOutcome === 'complete') showToast('This device was erased.');
+      else
+        showToast('This device was erased, but the key is still in your cloud keychain.', 'error');
     }
   }, [phase, start]);
 

@@ -5,14 +5,14 @@ import { DatabaseOpenError, openDatabase } from '@/db/open-database';
 import { saveWipeRequest, type WipeRequest } from '@/operations/wipe/wipe-device';
 import type { AppDependencies } from '@/platform/app-dependencies';
 
-import { prepareDevice } from './prepare-device';
+import { prepareDevice, type WipeOutcome } from './prepare-device';
 
 export type StartupFailure = DatabaseOpenError['reason'] | 'preparation';
 
 type StartupPhase =
   | { status: 'starting' | 'wiping' }
   | { status: 'failed'; failure: StartupFailure }
-  | { status: 'ready'; database: Database; wasWiped: boolean };
+  | { status: 'ready'; database: Database; wipeOutcome: WipeOutcome };
 
 interface StartupState {
   phase: StartupPhase;
@@ -30,8 +30,8 @@ export function createStartupStore(dependencies: AppDependencies) {
     async start() {
       try {
         database ??= await openDatabase(dependencies);
-        const { wasWiped } = await prepareDevice({ database, dependencies });
-        set({ phase: { status: 'ready', database, wasWiped } });
+        const wipeOutcome = await prepareDevice({ database, dependencies });
+        set({ phase: { status: 'ready', database, wipeOutcome } });
       } catch (error) {
         const failure = error instanceof DatabaseOpenError ? error.reason : 'preparation';
         set({ phase: { status: 'failed', failure } });
