@@ -4,14 +4,16 @@ import type {
   Notifications,
   ScheduledNotification,
 } from '@/platform/notifications/notifications';
+import type { Unsubscribe } from '@/platform/unsubscribe';
 
 export class FakeNotifications implements Notifications {
   permission: NotificationPermission = 'undetermined';
   /** What the user answers when the permission is still undetermined. */
   promptResult: NotificationPermission = 'granted';
   scheduled: readonly ScheduledNotification[] = [];
+  /** The `path` of the tapped notification that launches the app. */
+  launchPath: string | null = null;
   private readonly taps = createEmitter<string>();
-  readonly subscribeToTaps = this.taps.subscribe;
   readonly emitTap = this.taps.emit;
 
   async getPermission(): Promise<NotificationPermission> {
@@ -25,6 +27,12 @@ export class FakeNotifications implements Notifications {
 
   async replaceScheduled(notifications: readonly ScheduledNotification[]): Promise<void> {
     this.scheduled = notifications;
+  }
+
+  subscribeToTaps(listener: (path: string) => void): Unsubscribe {
+    if (this.launchPath !== null) listener(this.launchPath);
+    this.launchPath = null;
+    return this.taps.subscribe(listener);
   }
 
   async clearAll(): Promise<void> {

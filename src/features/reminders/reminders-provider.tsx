@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { useOperationContext } from '@/operations/operation-context';
@@ -6,11 +5,11 @@ import { startReminderScheduler } from '@/operations/reminders/reminder-schedule
 
 import { RemindersContext, type Reminders } from './reminders-context';
 import { useNotificationPermission } from './use-notification-permission';
+import { useNotificationTaps } from './use-notification-taps';
 
 /** Schedules reminders and opens the record of a tapped one. Mount it inside the router. */
 export function RemindersProvider({ children }: { children: ReactNode }) {
   const context = useOperationContext();
-  const { notifications } = context.dependencies;
   const { permission, requestPermission } = useNotificationPermission();
   const [hasSchedulingError, setHasSchedulingError] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -23,10 +22,7 @@ export function RemindersProvider({ children }: { children: ReactNode }) {
     });
   }, [context, permission, attemptCount]);
 
-  useEffect(
-    () => notifications.subscribeToTaps((path) => router.navigate(path, { withAnchor: true })),
-    [notifications],
-  );
+  useNotificationTaps();
 
   const reminders = useMemo<Reminders>(
     () => ({
