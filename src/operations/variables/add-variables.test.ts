@@ -4,19 +4,14 @@ import { listEnvGroups } from '@/db/repositories/env-groups';
 import { createVariable, listVariables } from '@/db/repositories/variables';
 import { FreeTierLimitError, ValidationError } from '@/domain/errors';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
-import { readEnvironmentValues } from '../../../test/read-environment-values';
+import { createTestEnvironment } from '../../../test/create-test-environment';
 import { addVariables, type AddVariablesInput } from './add-variables';
 
 async function setUp() {
-  const context = await createTestContext();
-  const stack = await createTestStack(context.database);
-  const { environmentId } = stack;
+  const environment = await createTestEnvironment();
+  const { context, environmentId } = environment;
   return {
-    ...stack,
-    database: context.database,
-    readValues: () => readEnvironmentValues(context, environmentId),
+    ...environment,
     addValues: (values: Record<string, string>, options: Partial<AddVariablesInput> = {}) =>
       addVariables(context, {
         environmentId,
