@@ -15,7 +15,7 @@ import { commitUnlessAborted, type AuthorizedRun } from './sync-run';
 import { parseWireRecord } from './wire-records';
 
 /** Small enough that one page blocks the JavaScript thread for well under 50 ms. */
-export const PULL_PAGE_SIZE = 400;
+const PULL_PAGE_SIZE = 250;
 
 const identifiedRecordSchema = z.object({ id: z.string() });
 
