@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useColors } from '@/ui';
 import { isSheetRoute } from '@/ui/navigation/routes';
 
-/** Keeps the keyboard focus out of a screen that a sheet or another tab covers. */
+/** Keeps the keyboard focus and screen readers out of a screen that a sheet or another tab covers. */
 function FocusScope({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
   return (
-    <div inert={!isFocused} style={{ display: 'contents' }}>
+    <div inert={!isFocused} aria-hidden={!isFocused} style={{ display: 'contents' }}>
       {children}
     </div>
   );

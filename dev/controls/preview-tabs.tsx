@@ -10,7 +10,10 @@ const TAB_BAR_INSETS = { top: 0, left: 0, right: 0, bottom: 78 };
 function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps) {
   const colors = useColors();
   return (
-    <View role="tablist" style={[styles.bar, { backgroundColor: colors.card }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.separator }]}
+    >
       {state.routes.map((route, index) => {
         const tab = TABS.find(({ name }) => name === route.name);
         if (!tab) return null;
@@ -64,6 +67,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     flexDirection: 'row',
     padding: spacing.xs,
+    borderWidth: 1,
     borderRadius: radii.pill,
     boxShadow: shadows.floating,
   },

@@ -53,7 +53,7 @@ test('creates a custom service from the search text and attaches it', async () =
   await selectMenuItem('Category: Other', 'VPS');
   await pressButton('Save');
   await pressButton('Add 1');
-  expect(await screen.findByRole('button', { name: /^Basement rack\s*VPS/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Basement rack\s*VPS/ })).toBeOnTheScreen();
 });
 
 test('rejects a custom service that has the name of another service', async () => {
@@ -66,7 +66,7 @@ test('rejects a custom service that has the name of another service', async () =
 
 test('deselects a custom service when it is deleted', async () => {
   const { database } = await openCatalog();
-  await selectService('office nas', /^Office NAS/);
+  await selectService('office nas', /Office NAS/);
   await selectMenuItem('Actions for Office NAS', 'Delete');
   await pressAlertButton('Delete');
   expect(await screen.findByRole('button', { name: 'Add' })).toBeDisabled();

@@ -28,13 +28,10 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   const isLargeText = useIsLargeText();
   const { locale } = useDependencies().localization;
   const spend = formatMonthlyTotals(monthlyTotals, locale);
-  const serviceCount = formatCount(services.length, 'service');
-  const spendCaption = spend === '' ? 'No costs' : 'per month';
-  const labelParts = [project.name, project.category, spend, spendCaption, serviceCount];
 
   return (
     <PressableScale
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={undefined}
       onPress={() => router.navigate(`/projects/${project.id}`)}
     >
       <Card isPadded>
@@ -57,7 +54,7 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
               </Text>
             )}
             <Text variant="footnote" color="secondaryText">
-              {spendCaption}
+              {spend === '' ? 'No costs' : 'per month'}
             </Text>
           </View>
         </View>
@@ -70,7 +67,7 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
             </View>
           )}
           <Text variant="footnote" color="secondaryText">
-            {serviceCount}
+            {formatCount(services.length, 'service')}
           </Text>
         </View>
       </Card>

@@ -30,6 +30,12 @@ interface LoadedServiceProps {
 function LoadedService({ service, projectName, highlightedVariableId }: LoadedServiceProps) {
   const { catalogService } = service;
   const removeService = useRemoveService(service);
+  const variablesSection = (
+    <ServiceVariablesSection
+      projectServiceId={service.id}
+      highlightedVariableId={highlightedVariableId}
+    />
+  );
   return (
     <Screen
       title={catalogService.name}
@@ -54,11 +60,10 @@ function LoadedService({ service, projectName, highlightedVariableId }: LoadedSe
         title={catalogService.name}
         subtitle={`${projectName} · ${SERVICE_CATEGORY_LABELS[catalogService.category]}`}
       />
+      {/* A variable opened from search is shown without scrolling. */}
+      {highlightedVariableId ? variablesSection : null}
       <ServiceCostsSection projectServiceId={service.id} />
-      <ServiceVariablesSection
-        projectServiceId={service.id}
-        highlightedVariableId={highlightedVariableId}
-      />
+      {!highlightedVariableId && variablesSection}
       <ServiceCredentialsSection projectServiceId={service.id} />
       <ServiceNotesSection service={service} />
     </Screen>

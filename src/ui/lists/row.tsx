@@ -80,19 +80,6 @@ function RowContent(props: RowProps) {
   );
 }
 
-/** Screen readers compose a row's name from all its text, which would include a logo's initial. */
-function getLabelWithoutLeading({
-  leading,
-  title,
-  subtitle = '',
-  value,
-  badge,
-  trailing,
-}: RowProps) {
-  if (!leading || trailing || typeof subtitle !== 'string') return undefined;
-  return [title, subtitle, value, badge?.label].filter(Boolean).join(' ');
-}
-
 export function Row(props: RowProps) {
   const { onPress, isSelected, selectionRole = 'checkbox', isDisabled, menuItems } = props;
   const colors = useColors();
@@ -106,7 +93,7 @@ export function Row(props: RowProps) {
       {onPress ? (
         <Pressable
           role={isSelected === undefined ? 'button' : selectionRole}
-          aria-label={props.accessibilityLabel ?? getLabelWithoutLeading(props)}
+          aria-label={props.accessibilityLabel}
           aria-checked={isSelected}
           disabled={isDisabled}
           onPress={() => onPress()}

@@ -13,7 +13,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_SPRING = { duration: motion.fastMs, dampingRatio: 0.9 };
 
 interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
-  'aria-label': string;
+  /** Pass undefined only when the children's own text names the button. */
+  'aria-label': string | undefined;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

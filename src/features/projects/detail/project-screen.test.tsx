@@ -47,7 +47,7 @@ test('shows a picked logo after it is saved', async () => {
   const { dependencies } = await openProject();
   dependencies.filePicker.image = new Uint8Array([1, 2, 3]);
   await selectMenuItem('Project actions', 'Edit project');
-  await pressButton('Choose logo');
+  await pressButton(/Choose logo/);
   await screen.findByText('Change logo');
   await pressButton('Save');
   await screen.findByRole('heading', { name: 'Acme' });

@@ -29,9 +29,7 @@ test('goes back from the saved project to the list, which shows it', async () =>
   await screen.findByRole('heading', { name: 'Acme' });
   await act(async () => router.back());
 
-  expect(
-    await screen.findByRole('button', { name: 'Acme, No costs, 0 services' }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Acme No costs 0 services/ })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/projects');
   expect(router.canGoBack()).toBe(false);
 });
