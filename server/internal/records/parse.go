@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"path"
 	"strings"
+	"sync"
 
 	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
@@ -13,6 +14,9 @@ import (
 	"stacktally/server/internal/api"
 	"stacktally/server/internal/problem"
 )
+
+// Schema validation is a third of the time of a full push, so it runs on several cores.
+const recordsPerGoroutine = 64
 
 // record is a validated record, with the fields that the server acts on.
 type record struct {
@@ -30,12 +34,20 @@ func (s *Service) parseBatch(bodies []api.SyncRecord) ([]record, error) {
 	batch := make([]record, len(bodies))
 	ids := make([]string, len(bodies))
 	parseErrors := make([]error, len(bodies))
-	idCounts := make(map[string]int, len(bodies))
-	for index, body := range bodies {
-		batch[index], ids[index], parseErrors[index] = s.parseRecord(body)
-		idCounts[ids[index]]++
+	var parsing sync.WaitGroup
+	for start := 0; start < len(bodies); start += recordsPerGoroutine {
+		parsing.Go(func() {
+			for index := start; index < min(start+recordsPerGoroutine, len(bodies)); index++ {
+				batch[index], ids[index], parseErrors[index] = s.parseRecord(bodies[index])
+			}
+		})
 	}
+	parsing.Wait()
 
+	idCounts := make(map[string]int, len(ids))
+	for _, id := range ids {
+		idCounts[id]++
+	}
 	var invalidRecords []api.InvalidRecord
 	for index, err := range parseErrors {
 		if err == nil && idCounts[ids[index]] > 1 {

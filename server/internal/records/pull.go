@@ -20,14 +20,18 @@ const (
 	maxPageBytes = 4 << 20
 )
 
-// One statement reads the account and its records, so both come from one snapshot.
-const pageSQL = `
+// The planner underestimates a large account, and would read and sort all of its remaining records
+// for every page. This makes it walk records_cursor, for the batch's implicit transaction only.
+const disableSortSQL = `SELECT set_config('enable_sort', 'off', true)`
+
+// One statement reads the account and its records, so both come from one snapshot. The aggregates
+// receive the records in the subquery's order.
+const pageSQLFormat = `
 	SELECT accounts.generation, accounts.cursor, page.last_cursor, page.bodies
 	FROM accounts, (
 		SELECT max(cursor) AS last_cursor, string_agg(body, ',') AS bodies
 		FROM (
-			SELECT cursor, body,
-				sum(octet_length(body)) OVER (ORDER BY cursor ROWS UNBOUNDED PRECEDING) - octet_length(body) AS byte_offset
+			SELECT cursor, body, %s AS byte_offset
 			FROM records
 			WHERE account_id = $1 AND cursor > $2
 			ORDER BY cursor
@@ -36,6 +40,13 @@ const pageSQL = `
 		WHERE byte_offset < $4
 	) AS page
 	WHERE accounts.id = $1`
+
+// The running sum is a third of the query's time, and an account that fits in one page needs none.
+var (
+	smallAccountPageSQL = fmt.Sprintf(pageSQLFormat, `0`)
+	largeAccountPageSQL = fmt.Sprintf(pageSQLFormat,
+		`sum(octet_length(body)) OVER (ORDER BY cursor ROWS UNBOUNDED PRECEDING) - octet_length(body)`)
+)
 
 // Page is a pull's result.
 type Page struct {
@@ -65,8 +76,16 @@ func (s *Service) Pull(ctx context.Context, accountID uuid.UUID, state account.S
 	var page Page
 	var lastCursor *int64
 	if params.Since < state.Cursor {
-		err := s.Pool.QueryRow(ctx, pageSQL, accountID, params.Since, limit, maxPageBytes).
-			Scan(&state.Generation, &state.Cursor, &lastCursor, &page.JoinedRecords)
+		pageSQL := smallAccountPageSQL
+		if state.UsedBytes > maxPageBytes {
+			pageSQL = largeAccountPageSQL
+		}
+		var batch pgx.Batch
+		batch.Queue(disableSortSQL)
+		batch.Queue(pageSQL, accountID, params.Since, limit, maxPageBytes).QueryRow(func(row pgx.Row) error {
+			return row.Scan(&state.Generation, &state.Cursor, &lastCursor, &page.JoinedRecords)
+		})
+		err := s.Pool.SendBatch(ctx, &batch).Close()
 		if errors.Is(err, pgx.ErrNoRows) {
 			return Page{}, account.ErrDeleted
 		}
