@@ -41,7 +41,3 @@ export async function renderMap() {
 export async function tapMap(name: keyof typeof MAP_POINTS): Promise<void> {
   await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [MAP_POINTS[name]]));
 }
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}

@@ -11,11 +11,11 @@ test.beforeEach(({ page }) => openPreview(page, { hasSampleData: true }));
 
 test('map', async ({ page }) => {
   await pressButton(page, /^Invoicely/);
-  const thumbnail = page.getByRole('button', { name: /Open the architecture map/ });
-  await thumbnail.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const openButton = page.getByRole('button', { name: /Open map/ });
+  await openButton.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await saveScreenshot(page, 'map-thumbnail');
 
-  await thumbnail.click();
+  await openButton.click();
   await expect(getMap(page)).toBeVisible();
   await saveScreenshot(page, 'map');
 
@@ -37,7 +37,7 @@ test('connect mode', async ({ page }) => {
   await tapOnMap(page, getInstanceCard(page, 'db-branch'));
   await pressButton(page, 'Done');
   await pressButton(page, 'Show as list');
-  await pressButton(page, /^db-primary connects to db-branch/);
+  await pressButton(page, /^db-primary to db-branch/);
   await page.getByLabel('Label').fill('Snapshot');
   await saveScreenshot(page, 'map-connection-editor');
 

@@ -5,9 +5,7 @@ import { expect, navigateTo } from './preview';
 export async function openProjectMap(page: Page, projectName: string): Promise<void> {
   await navigateTo(page, '/projects');
   await page.getByRole('button', { name: new RegExp(`^${projectName}`) }).click();
-  await page
-    .getByRole('button', { name: /Open the architecture map|Map your architecture/ })
-    .click();
+  await page.getByRole('button', { name: /Open map|Map your architecture/ }).click();
 }
 
 export function getMap(page: Page): Locator {

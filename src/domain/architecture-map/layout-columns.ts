@@ -35,7 +35,13 @@ export function layoutColumns(columnCount: number, segments: GutterSegment[]): C
   return { columnXs, segmentXs, width: x };
 }
 
-/** First-fit interval packing. Short segments go first, so that longer ones pass around them. */
+/** Loops are nearest to their column, and short segments inside long ones, to avoid crossings. */
+function compareIntervals(first: Interval, second: Interval): number {
+  if (first.segment.isLoop !== second.segment.isLoop) return first.segment.isLoop ? -1 : 1;
+  return first.maxLevel - first.minLevel - (second.maxLevel - second.minLevel);
+}
+
+/** First-fit interval packing. */
 function assignLanes(segments: GutterSegment[]): Interval[][] {
   const intervals = segments
     .map((segment) => ({
@@ -43,7 +49,7 @@ function assignLanes(segments: GutterSegment[]): Interval[][] {
       minLevel: Math.min(segment.start.level, segment.end.level),
       maxLevel: Math.max(segment.start.level, segment.end.level),
     }))
-    .sort((first, second) => first.maxLevel - first.minLevel - (second.maxLevel - second.minLevel));
+    .sort(compareIntervals);
 
   const lanes: Interval[][] = [];
   for (const interval of intervals) {

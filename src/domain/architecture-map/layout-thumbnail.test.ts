@@ -6,8 +6,8 @@ const maxSize = { width: 360, height: 200 };
 describe('layoutThumbnail', () => {
   it('centers a small map and shrinks to its height', () => {
     expect(layoutThumbnail(createTestMap([['a']]), maxSize, 10)).toMatchObject({
-      viewport: { x: 114, y: 10, scale: 0.75 },
-      height: 107,
+      viewport: { x: 103, y: 10, scale: 0.875 },
+      height: 121.5,
     });
   });
 

@@ -4,7 +4,7 @@ import { layoutMap, type MapLayout } from './layout-map';
 import { clamp, type Viewport } from './viewport';
 
 const MIN_SCALE = 0.5;
-const MAX_SCALE = 0.75;
+const MAX_SCALE = 0.875;
 
 export type ThumbnailLayout = { layout: MapLayout; viewport: Viewport; height: number };
 

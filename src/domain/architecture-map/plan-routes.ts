@@ -15,7 +15,14 @@ export type Track = {
 };
 
 /** A vertical segment in a gutter, between two tracks. */
-export type GutterSegment = { gutterIndex: number; start: Track; end: Track; labelWidth: number };
+export type GutterSegment = {
+  gutterIndex: number;
+  start: Track;
+  end: Track;
+  labelWidth: number;
+  /** True when the route returns to the column that it left. */
+  isLoop: boolean;
+};
 
 /** A route without gutter segments goes straight down to the next row. */
 export type Route = {
@@ -55,7 +62,8 @@ function planGutterSegments(from: Cell, to: Cell, labelWidth: number): GutterSeg
     const end = { level: to.rowIndex, gutterIndex: firstGutter, nextLevel: from.rowIndex };
     // Neighbors in one row share a track, which makes their arrow a straight line.
     const isSameRow = from.rowIndex === to.rowIndex;
-    return [{ gutterIndex: firstGutter, start, end: isSameRow ? start : end, labelWidth }];
+    const isLoop = from.columnIndex === to.columnIndex;
+    return [{ gutterIndex: firstGutter, start, end: isSameRow ? start : end, labelWidth, isLoop }];
   }
 
   const gapLevel = from.rowIndex + (to.rowIndex < from.rowIndex ? -0.5 : 0.5);
@@ -63,8 +71,8 @@ function planGutterSegments(from: Cell, to: Cell, labelWidth: number): GutterSeg
   const crossing = { level: gapLevel, gutterIndex: firstGutter, nextLevel: to.rowIndex };
   const end = { level: to.rowIndex, gutterIndex: lastGutter, nextLevel: gapLevel };
   return [
-    { gutterIndex: firstGutter, start, end: crossing, labelWidth },
-    { gutterIndex: lastGutter, start: crossing, end, labelWidth: 0 },
+    { gutterIndex: firstGutter, start, end: crossing, labelWidth, isLoop: false },
+    { gutterIndex: lastGutter, start: crossing, end, labelWidth: 0, isLoop: false },
   ];
 }
 

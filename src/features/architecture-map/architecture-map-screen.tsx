@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { Stack, useRouter } from 'expo-router';
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -45,12 +45,13 @@ function MapScreen({ map }: { map: ProjectMap }) {
   }
 
   function handlePressTarget({ kind, id }: MapTarget): void {
-    if (kind === 'instance' && isConnecting) selectInstance(id);
-    else if (kind === 'instance') router.navigate(`/sheets/instance?instanceId=${id}`);
-    // A tap that misses a target instance must not open an editor instead.
-    else if (source) return;
-    else if (kind === 'connection') router.navigate(`/sheets/connection?connectionId=${id}`);
-    else addInstance(id);
+    if (kind === 'instance' && isConnecting) return selectInstance(id);
+    // A tap that misses the target instance must not open an editor instead.
+    if (source) return;
+
+    if (kind === 'instance') router.navigate(`/sheets/instance?instanceId=${id}`);
+    if (kind === 'connection') router.navigate(`/sheets/connection?connectionId=${id}`);
+    if (kind === 'emptyColumn') addInstance(id);
   }
 
   const viewProps = {
@@ -70,6 +71,8 @@ function MapScreen({ map }: { map: ProjectMap }) {
 
   return (
     <CanvasScreen title="Architecture" actions={actions}>
+      {/* From iOS 26, a swipe anywhere goes back by default, which would take over panning. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <View
         testID="map-area"
         style={styles.area}

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import type { MapConnection, MapInstance } from '@/domain/architecture-map/architecture-map';
 import type { MapTarget } from '@/domain/architecture-map/hit-test';
 import type { MapLayout } from '@/domain/architecture-map/layout-map';
-import { formatEnvironmentName } from '@/features/architecture-map/environment-appearance';
-import { GroupedList, Row, type ListSection } from '@/ui';
+import { GroupedList, IconTile, Row, sizes, type ListSection } from '@/ui';
 
 import { listInstanceDetails } from './describe-map';
 import { InstanceLogo } from './instance-logo';
@@ -16,9 +15,7 @@ type MapItem = InstanceItem | ConnectionItem;
 
 function listSections({ columns, nodes, arrows }: MapLayout): ListSection<MapItem>[] {
   const instancesById = new Map(nodes.map(({ instance }) => [instance.id, instance]));
-  const titlesById = new Map(
-    columns.map(({ environment }) => [environment.id, formatEnvironmentName(environment.name)]),
-  );
+  const titlesById = new Map(columns.map(({ environment }) => [environment.id, environment.name]));
 
   function createConnectionItem({ id, label, fromInstanceId, toInstanceId }: MapConnection) {
     const from = instancesById.get(fromInstanceId);
@@ -87,11 +84,9 @@ export function MapList({
     }
     return (
       <Row
-        title={`${item.fromName} → ${item.toName}`}
+        leading={<IconTile icon="connect" size={sizes.rowLogo} />}
+        title={`${item.fromName} to ${item.toName}`}
         subtitle={item.details.join(' · ')}
-        accessibilityLabel={[`${item.fromName} connects to ${item.toName}`, ...item.details].join(
-          ', ',
-        )}
         onPress={() => onPressTarget({ kind: 'connection', id: item.id })}
       />
     );

@@ -21,15 +21,18 @@ export function ProjectArchitectureSection({ projectId }: { projectId: string })
       <QueryRow title="Map" query={query}>
         {(map) =>
           map && map.instances.length > 0 ? (
-            <Pressable
-              role="button"
-              aria-label={`Open the architecture map: ${describeMap(map)}`}
-              onPress={openMap}
-              style={({ pressed }) => pressed && { opacity: opacities.pressed }}
-            >
-              <MapThumbnail map={map} />
-              <Row title="Open map" subtitle={describeMap(map)} hasChevron />
-            </Pressable>
+            <>
+              <Pressable
+                aria-hidden
+                accessible={false}
+                tabIndex={-1}
+                onPress={openMap}
+                style={({ pressed }) => pressed && { opacity: opacities.pressed }}
+              >
+                <MapThumbnail map={map} />
+              </Pressable>
+              <Row title="Open map" subtitle={describeMap(map)} hasChevron onPress={openMap} />
+            </>
           ) : (
             <Row
               icon="architecture"

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 import type { SearchEntry } from '@/domain/search/search-entry';
 import { InstanceLogo } from '@/features/architecture-map/instance-logo';
 import { ServiceLogo } from '@/features/catalog/service-logo';
-import { formatEnvironmentName } from '@/features/architecture-map/environment-appearance';
 import { ProjectAvatar } from '@/features/projects/project-avatar';
 import { IconTile, Row, sizes } from '@/ui';
 
@@ -33,9 +32,9 @@ function describeLocation(entry: SearchEntry): string {
     case 'credential':
       return entry.projectName ?? '';
     case 'instance':
-      return `${entry.projectName} · ${formatEnvironmentName(entry.environmentName)}`;
+      return `${entry.projectName} · ${entry.environmentName}`;
     case 'variable':
-      return `${entry.projectName} · ${formatEnvironmentName(entry.environmentName)} · ${entry.groupName}`;
+      return `${entry.projectName} · ${entry.environmentName} · ${entry.groupName}`;
   }
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createInstance } from '@/db/repositories/instances';
@@ -9,8 +9,7 @@ import { createCredential } from '@/operations/credentials/save-credential';
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
-
-const SEARCH_PLACEHOLDER = 'Projects, services, variables';
+import { enterText, pressButton } from '../../../test/user-actions';
 
 async function renderSearch(searchText: string, { lockCredentials = false } = {}) {
   const context = await createTestContext();
@@ -22,12 +21,8 @@ async function renderSearch(searchText: string, { lockCredentials = false } = {}
   await createCredential(context, { name: 'Mail token', value: 'secret' });
 
   const app = await renderApp({ context, path: '/projects' });
-  await fireEvent.changeText(await screen.findByPlaceholderText(SEARCH_PLACEHOLDER), searchText);
+  await enterText('Search', searchText);
   return { ...app, ...stack };
-}
-
-async function pressResult(name: RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('search', () => {
@@ -55,19 +50,19 @@ describe('search', () => {
   it('opens an instance in its editor', async () => {
     await renderSearch('worker');
 
-    await pressResult(/mail-worker/);
+    await pressButton(/mail-worker/);
 
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('mail-worker');
   });
 
   it('returns to the results after Back', async () => {
     const { getPathname, projectServiceId } = await renderSearch('verc');
-    await pressResult(/^Vercel/);
+    await pressButton(/^Vercel/);
     await waitFor(() => expect(getPathname()).toBe(`/projects/service/${projectServiceId}`));
 
     await act(async () => router.back());
 
-    expect(screen.getByPlaceholderText(SEARCH_PLACEHOLDER)).toHaveDisplayValue('verc');
+    expect(screen.getByLabelText('Search')).toHaveDisplayValue('verc');
   });
 
   it('shows a record that is added during the search', async () => {
@@ -90,7 +85,7 @@ describe('search', () => {
   it('finds a locked credential after authentication', async () => {
     await renderSearch('mail', { lockCredentials: true });
 
-    await pressResult(/Search credentials too/);
+    await pressButton(/Search credentials too/);
 
     expect(await screen.findByText('Mail token')).toBeOnTheScreen();
   });

@@ -4,15 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useCompetingGestures, useTapGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import { adjustViewport } from '@/domain/architecture-map/adjust-viewport';
 import type { Point, Size } from '@/domain/architecture-map/geometry';
 import { findMapTarget, type MapTarget } from '@/domain/architecture-map/hit-test';
 import type { MapLayout } from '@/domain/architecture-map/layout-map';
-import {
-  clampViewport,
-  getFitViewport,
-  revealRect,
-  toMapPoint,
-} from '@/domain/architecture-map/viewport';
+import { getFitViewport, toMapPoint } from '@/domain/architecture-map/viewport';
 import { sizes, spacing, useColors } from '@/ui';
 
 import { DotGrid } from './dot-grid';
@@ -60,12 +56,9 @@ export function MapCanvas({
   }));
 
   const previousLayout = useRef(layout);
-  const keepMapInView = useEffectEvent(() => {
-    const previousIds = new Set(previousLayout.current.nodes.map(({ instance }) => instance.id));
-    const addedNode = layout.nodes.find(({ instance }) => !previousIds.has(instance.id));
-    const current = clampViewport(getViewport(), layout, frame);
-    animateViewport(addedNode ? revealRect(current, addedNode.rect, frame) : current);
-  });
+  const keepMapInView = useEffectEvent(() =>
+    animateViewport(adjustViewport(getViewport(), previousLayout.current, layout, frame)),
+  );
   useEffect(() => {
     if (previousLayout.current !== layout) keepMapInView();
     previousLayout.current = layout;

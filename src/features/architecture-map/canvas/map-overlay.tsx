@@ -5,22 +5,19 @@ import { getPlaceholderRect } from '@/domain/architecture-map/hit-test';
 import type { MapArrow } from '@/domain/architecture-map/layout-arrow';
 import type { MapColumn, MapLayout } from '@/domain/architecture-map/layout-map';
 import { COLUMN_HEADER_HEIGHT, LABEL_HEIGHT } from '@/domain/architecture-map/map-metrics';
-import {
-  formatEnvironmentName,
-  getEnvironmentAppearance,
-} from '@/features/architecture-map/environment-appearance';
+import { getEnvironmentAppearance } from '@/features/environments/environment-appearance';
 import { radii, sizes, spacing, SystemIcon, tileColors, useColors } from '@/ui';
 
 import { InstanceCard } from './instance-card';
 import { getRectStyle, MapText } from './map-text';
 
 function ColumnHeader({ column: { environment, rect } }: { column: MapColumn }) {
-  const backgroundColor = tileColors[getEnvironmentAppearance(environment.name).color];
+  const backgroundColor = tileColors[getEnvironmentAppearance(environment.name).iconColor];
   return (
     <View style={[styles.header, getRectStyle({ ...rect, height: COLUMN_HEADER_HEIGHT })]}>
       <View style={[styles.dot, { backgroundColor }]} />
       <MapText variant="label" isBold style={styles.title}>
-        {formatEnvironmentName(environment.name)}
+        {environment.name}
       </MapText>
     </View>
   );

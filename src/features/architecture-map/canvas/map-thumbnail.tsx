@@ -9,7 +9,7 @@ import { spacing, useColors } from '@/ui';
 import { MapOverlay } from './map-overlay';
 import { MapShapes } from './map-shapes';
 
-const MAX_HEIGHT = 216;
+const MAX_HEIGHT = 228;
 
 /** A static picture of the top left of the map. */
 export function MapThumbnail({ map }: { map: ArchitectureMap }) {

@@ -58,7 +58,6 @@ export function useMapViewport({ width, height }: Size, frame: Rect) {
   }
 
   const pan = usePanGesture({
-    testID: 'map-pan',
     minDistance: MAX_TAP_DISTANCE,
     averageTouches: true,
     onBegin: () => {
@@ -83,7 +82,6 @@ export function useMapViewport({ width, height }: Size, frame: Rect) {
   });
 
   const pinch = usePinchGesture({
-    testID: 'map-pinch',
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       hasPinched.set(true);

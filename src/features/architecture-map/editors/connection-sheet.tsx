@@ -7,7 +7,6 @@ import { deleteConnection, updateConnection } from '@/db/repositories/connection
 import { useQuery } from '@/db/use-query';
 import type { ArchitectureMap } from '@/domain/architecture-map/architecture-map';
 import { connectionSchema, type ConnectionInput } from '@/domain/records/connection';
-import { formatEnvironmentName } from '@/features/architecture-map/environment-appearance';
 import {
   loadConnectionEditor,
   type ConnectionEditorData,
@@ -94,7 +93,7 @@ function InstanceField({ control, name, label, map }: InstanceFieldProps) {
       .map((instance) => ({
         value: instance.id,
         label: instance.name,
-        subtitle: formatEnvironmentName(environment.name),
+        subtitle: environment.name,
         leading: <InstanceLogo service={instance.service} />,
       })),
   );

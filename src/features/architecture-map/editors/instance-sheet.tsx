@@ -6,7 +6,6 @@ import { createInstance, deleteInstance, updateInstance } from '@/db/repositorie
 import { useQuery } from '@/db/use-query';
 import { formatCount } from '@/domain/format-count';
 import { instanceSchema, type Instance, type InstanceInput } from '@/domain/records/instance';
-import { formatEnvironmentName } from '@/features/architecture-map/environment-appearance';
 import { ProjectServiceField } from '@/features/services/project-service-field';
 import {
   loadInstanceEditor,
@@ -71,7 +70,7 @@ function InstanceForm({
           control={control}
           name="name"
           label="Name"
-          placeholder="api"
+          placeholder="Required"
           autoCapitalize="none"
           autoCorrect={false}
         />
@@ -98,7 +97,7 @@ function InstanceForm({
               label="Environment"
               options={map.environments.map(({ id, name }) => ({
                 value: id,
-                label: formatEnvironmentName(name),
+                label: name,
               }))}
               value={field.value}
               onChange={field.onChange}

@@ -3,12 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createConnection, listConnections } from '@/db/repositories/connections';
 import { findInstance, listInstances } from '@/db/repositories/instances';
 
-import { pressButton, renderMap, tapMap } from '../../../../test/render-map';
+import { renderMap, tapMap } from '../../../../test/render-map';
 import { pressAlertButton } from '../../../../test/system-controls';
-
-async function fillField(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { enterText, pressButton } from '../../../../test/user-actions';
 
 async function pickOption(rowName: RegExp, optionName: RegExp): Promise<void> {
   await pressButton(rowName);
@@ -24,9 +21,9 @@ describe('instance editor', () => {
     const { database, getPathname, api, projectServiceId } = await renderMap();
 
     await tapMap('api');
-    await fillField('Name', 'gateway');
-    await fillField('Host', 'api.example.com');
-    await fillField('Region', 'fsn1');
+    await enterText('Name', 'gateway');
+    await enterText('Host', 'api.example.com');
+    await enterText('Region', 'fsn1');
     await pickOption(/^Service:/, /Vercel/);
     await pressButton('Save');
     await waitForMap(getPathname);
@@ -77,7 +74,7 @@ describe('connection editor', () => {
     const { database, getPathname, web, api } = await renderMap();
 
     await tapMap('arrow');
-    await fillField('Label', 'gRPC');
+    await enterText('Label', 'gRPC');
     await pressButton('Reverse direction');
     await pressButton('Save');
     await waitForMap(getPathname);
