@@ -4,7 +4,6 @@ import { useSettings } from '@/db/use-settings';
 import { LockSettingsRow } from '@/features/lock/lock-settings-row';
 import { McpSettingsSection } from '@/features/mcp-settings/mcp-settings-section';
 import { RemindersSettingsRow } from '@/features/reminders/reminders-settings-row';
-import { McpSettingsSection } from '@/features/mcp-settings/mcp-settings-section';
 import { QueryView, Row, Screen, Section } from '@/ui';
 
 import { APP_VERSION } from './app-version';
