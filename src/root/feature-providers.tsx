@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
+import { SyncProvider } from '@/features/account/sync-provider';
 import { BillingProvider } from '@/features/billing/billing-provider';
 import { LockProvider } from '@/features/lock/lock-provider';
 import { McpProvider } from '@/features/mcp-settings/mcp-provider';
@@ -11,7 +12,9 @@ export function FeatureProviders({ children }: PropsWithChildren) {
     <BillingProvider>
       <LockProvider>
         <RemindersProvider>
-          <McpProvider>{children}</McpProvider>
+          <McpProvider>
+            <SyncProvider>{children}</SyncProvider>
+          </McpProvider>
         </RemindersProvider>
       </LockProvider>
     </BillingProvider>

@@ -47,7 +47,7 @@ export async function signIn(
 export async function signOut(context: SyncContext): Promise<void> {
   const session = await loadSession(context.dependencies);
   await discardSession(context);
-  if (session) void revokeToken(context, session.token);
+  if (session) void revokeToken(context.api, session.token);
 }
 
 /** Deletes the account and its cloud copy, and keeps the local data. */

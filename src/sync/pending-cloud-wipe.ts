@@ -75,6 +75,6 @@ export async function finishPendingCloudWipes(
     }
     throwIfAborted(run);
     await setPendingCloudWipe(run.dependencies, wipe.accountId, remainingWipe);
-    if (wipe.token !== null && !remainingWipe) void revokeToken(run, wipe.token);
+    if (wipe.token !== null && !remainingWipe) void revokeToken(run.api, wipe.token);
   }
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { AppDependencies } from '@/platform/app-dependencies';
 
-import type { SyncContext } from './sync-run';
+import type { SyncApi } from './sync-api';
 
 const sessionSchema = z.object({ token: z.string(), accountId: z.string(), email: z.string() });
 
@@ -18,6 +18,6 @@ export function saveSession({ secureStorage }: AppDependencies, session: Session
 }
 
 /** Never rejects: the caller has discarded the token, which expires if the server is unreachable. */
-export function revokeToken({ api }: SyncContext, token: string): Promise<void> {
+export function revokeToken(api: SyncApi, token: string): Promise<void> {
   return api.deleteSession({ token }).catch(() => undefined);
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useSettings } from '@/db/use-settings';
+import { SyncSettingsSection } from '@/features/account/sync-settings-section';
 import { LockSettingsRow } from '@/features/lock/lock-settings-row';
 import { McpSettingsSection } from '@/features/mcp-settings/mcp-settings-section';
 import { RemindersSettingsRow } from '@/features/reminders/reminders-settings-row';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
               <RemindersSettingsRow />
             </Section>
             <McpSettingsSection />
+            <SyncSettingsSection />
             <Section title="Your data">
               <Row
                 icon="delete"
