@@ -1,4 +1,5 @@
 // Renders the app icon, the Android adaptive icon layers, and the splash and notification images.
+import { Buffer } from 'node:buffer';
 import { mkdir } from 'node:fs/promises';
 
 import sharp from 'sharp';

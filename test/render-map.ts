@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createConnection } from '@/db/repositories/connections';
@@ -9,7 +10,7 @@ import { createTestStack } from './create-test-stack';
 import { renderApp } from './render-app';
 
 /** Screen positions on the map of `renderMap`, whose one column is centered. */
-export const MAP_POINTS = {
+const MAP_POINTS = {
   web: { x: 195, y: 84 },
   arrow: { x: 195, y: 140 },
   api: { x: 195, y: 196 },
@@ -31,6 +32,8 @@ export async function renderMap() {
     label: 'HTTPS',
   });
 
+  // The map's scale follows the font scale, which the Jest preset sets to 2.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   const app = await renderApp({ context, path: `/map/${projectId}` });
   await fireEvent(await screen.findByTestId('map-area'), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 740 } },

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import sharp from 'sharp';
 
 import type { LogoSource } from './find-logo-source.mts';

@@ -1,4 +1,4 @@
-import { getMatchRank, MatchRank } from './match-rank';
+import { getMatchRank, MATCH_RANKS } from './match-rank';
 import { normalizeText } from './normalize-text';
 import { SEARCH_KINDS, type SearchEntry, type SearchKind } from './search-entry';
 
@@ -39,7 +39,7 @@ export function querySearchIndex(index: SearchIndex, query: string): SearchGroup
 }
 
 function groupByRank(indexedEntries: IndexedEntry[], normalizedQuery: string): SearchEntry[][] {
-  const entriesByRank = Object.values(MatchRank).map((): SearchEntry[] => []);
+  const entriesByRank = Object.values(MATCH_RANKS).map((): SearchEntry[] => []);
   for (const { entry, normalizedName } of indexedEntries) {
     const rank = getMatchRank(normalizedName, normalizedQuery);
     if (rank !== null) entriesByRank[rank]?.push(entry);

@@ -82,6 +82,7 @@ describe('connect mode', () => {
 
     await pressButton('Connect');
     await tapMap('db');
+    expect(screen.queryByText(SOURCE_HINT)).not.toBeOnTheScreen();
     await tapMap('db');
 
     expect(screen.getByText(SOURCE_HINT)).toBeOnTheScreen();
@@ -102,6 +103,7 @@ describe('connect mode', () => {
     const { database, db } = await renderMap();
     await pressButton('Connect');
     await tapMap('db');
+    await screen.findByText('Tap the instance that db connects to');
 
     await act(() => deleteInstance(database, db.id));
 

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createInstance } from '@/db/repositories/instances';
@@ -25,12 +25,21 @@ async function renderSearch(searchText: string, { lockCredentials = false } = {}
   return { ...app, ...stack };
 }
 
+/** Every tab is mounted, and the Credentials tab lists the same names. */
+function getProjectsTab() {
+  const [tab] = screen.container.queryAll(({ props }) =>
+    /^expo-router-tab:projects/.test(props.nativeID),
+  );
+  if (!tab) throw new Error('The Projects tab is not mounted');
+  return within(tab);
+}
+
 describe('search', () => {
   it('lists matches under a heading for each kind', async () => {
     await renderSearch('mail');
 
-    await screen.findByText('Mail token');
-    const results = screen.getAllByText(/^(Instances|Variables|mail.*)$/i);
+    await screen.findByText('MAIL_FROM');
+    const results = getProjectsTab().getAllByText(/^(Instances|Variables|mail.*)$/i);
 
     expect(results.map(({ children }) => children[0])).toEqual([
       'Instances',
@@ -87,6 +96,6 @@ describe('search', () => {
 
     await pressButton(/Search credentials too/);
 
-    expect(await screen.findByText('Mail token')).toBeOnTheScreen();
+    expect(await getProjectsTab().findByText('Mail token')).toBeOnTheScreen();
   });
 });

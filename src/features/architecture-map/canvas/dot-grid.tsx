@@ -7,7 +7,7 @@ import type { Viewport } from '@/domain/architecture-map/viewport';
 
 const DOT_SPACING = 16;
 const DOT_SIZE = 1.5;
-const DOT_OPACITY = 0.3;
+const DOT_OPACITY = 0.4;
 
 /** Covers `size` and one more dot on each side, which panning shifts into view. */
 function listDots({ width, height }: Size): Point[] {

@@ -11,13 +11,18 @@ import { radii, sizes, spacing, SystemIcon, tileColors, useColors } from '@/ui';
 import { InstanceCard } from './instance-card';
 import { getRectStyle, MapText } from './map-text';
 
+/** `textTransform` would also change the other words of a name such as "us-east QA". */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function ColumnHeader({ column: { environment, rect } }: { column: MapColumn }) {
   const backgroundColor = tileColors[getEnvironmentAppearance(environment.name).iconColor];
   return (
     <View style={[styles.header, getRectStyle({ ...rect, height: COLUMN_HEADER_HEIGHT })]}>
       <View style={[styles.dot, { backgroundColor }]} />
       <MapText variant="label" isBold style={styles.title}>
-        {environment.name}
+        {capitalizeText(environment.name)}
       </MapText>
     </View>
   );
