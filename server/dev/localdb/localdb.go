@@ -13,6 +13,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
 )
 
 const (
@@ -56,10 +57,12 @@ func getServerURL() string {
 }
 
 func executeStatement(ctx context.Context, statement string) error {
-	conn, err := pgx.Connect(ctx, getServerURL())
+	// pgx.Connect would reject a URL with pool settings such as pool_max_conns.
+	pool, err := pgxpool.New(ctx, getServerURL())
 	if err != nil {
 		return err
 	}
-	_, err = conn.Exec(ctx, statement)
-	return errors.Join(err, conn.Close(ctx))
+	defer pool.Close()
+	_, err = pool.Exec(ctx, statement)
+	return err
 }

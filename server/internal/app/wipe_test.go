@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"strings"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -62,15 +63,17 @@ func TestWipeRequiresAValidIdempotencyKey(t *testing.T) {
 }
 
 // pushUntilRejected keeps three writers pushing, runs interrupt after each has succeeded once, and
-// requires each to end with rejectionStatus.
+// requires rejectionStatus no later than the first push that starts after it.
 func pushUntilRejected(t *testing.T, client servertest.Client, generation int64, rejectionStatus int, interrupt func()) {
+	var isInterrupted atomic.Bool
 	var started, writing sync.WaitGroup
 	for range 3 {
 		started.Add(1)
 		writing.Go(func() {
 			status := client.SendPush(generation, createVariables(20, "value")...).Status
 			started.Done()
-			for status == 200 {
+			for wasInterrupted := false; status == 200 && !wasInterrupted; {
+				wasInterrupted = isInterrupted.Load()
 				status = client.SendPush(generation, createVariables(20, "value")...).Status
 			}
 			assert.Equal(t, rejectionStatus, status)
@@ -78,6 +81,7 @@ func pushUntilRejected(t *testing.T, client servertest.Client, generation int64,
 	}
 	started.Wait()
 	interrupt()
+	isInterrupted.Store(true)
 	writing.Wait()
 }
 
