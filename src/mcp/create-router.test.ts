@@ -52,7 +52,7 @@ test('does not accept a pairing token as a client token', async () => {
 
 test('rejects a revoked token', async () => {
   const [client] = await listMcpClients(context.database);
-  await revokeMcpClient(context.database, client!.id);
+  await revokeMcpClient(context.database, client.id);
   expect((await sendPing()).status).toBe(401);
 });
 

@@ -8,15 +8,25 @@ import {
 } from './http/http-message';
 import { formatAddress, type ServerAddress } from './http/http-server';
 import { createPairingEndpoint } from './pairing/pairing-endpoint';
-import { createMcpEndpoint } from './protocol/mcp-endpoint';
+import type * as McpEndpointModule from './protocol/mcp-endpoint';
 
 /** `address` is the one on which the request arrived. */
 export type Router = (address: ServerAddress, request: HttpRequest) => Promise<HttpResponse>;
 
+/** The SDK builds hundreds of schemas when it loads, which would delay every launch of the app. */
+function createLazyMcpEndpoint(context: OperationContext): HttpHandler {
+  let endpoint: HttpHandler | undefined;
+  return async (request) => {
+    const { createMcpEndpoint }: typeof McpEndpointModule = require('./protocol/mcp-endpoint');
+    endpoint ??= createMcpEndpoint(context);
+    return endpoint(request);
+  };
+}
+
 /** Creates the endpoints once, so their rate limits outlast a restart of the listener. */
 export function createRouter(context: OperationContext): Router {
   const endpoints = new Map<string, HttpHandler>([
-    ['/mcp', createMcpEndpoint(context)],
+    ['/mcp', createLazyMcpEndpoint(context)],
     ['/pair', createPairingEndpoint(context)],
   ]);
 

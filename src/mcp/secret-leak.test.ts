@@ -57,7 +57,7 @@ const ARGUMENTS_BY_TOOL: Record<string, fc.Arbitrary<unknown>> = {
 // add_variables is the only tool that receives values, so half of the calls go to it.
 const toolCall = fc
   .oneof(fc.constant('add_variables'), fc.constantFrom(...MCP_TOOLS.map(({ name }) => name)))
-  .chain((name) => fc.record({ name: fc.constant(name), arguments: ARGUMENTS_BY_TOOL[name]! }));
+  .chain((name) => fc.record({ name: fc.constant(name), arguments: ARGUMENTS_BY_TOOL[name] }));
 
 async function createContextWithMarkers() {
   const context = await createToolContext();

@@ -10,7 +10,8 @@ const PORT_ATTEMPT_COUNT = 10;
 const ADDRESS_POLL_INTERVAL_MS = 5000;
 
 export type ServerStatus =
-  | { state: 'stopped' | 'noWifi' | 'permissionDenied' | 'failed' }
+  | { state: 'stopped' }
+  | { state: 'noWifi' | 'permissionDenied' | 'failed' }
   | { state: 'running'; address: ServerAddress };
 
 export interface ServerControllerOptions {

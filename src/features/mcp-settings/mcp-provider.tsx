@@ -2,20 +2,23 @@ import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 're
 
 import { updateSettings } from '@/db/repositories/settings';
 import { useSettings } from '@/db/use-settings';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/records/settings';
+import { DEFAULT_SETTINGS } from '@/domain/records/settings';
 import { createRouter } from '@/mcp/create-router';
 import { createServerController, type ServerStatus } from '@/mcp/server-controller';
 import { useOperationContext } from '@/operations/operation-context';
 import { createRequiredContext } from '@/platform/required-context';
 
+/** `off` follows the switch; `starting` is a server that is switched on and not listening yet. */
+export type DisplayedStatus =
+  Exclude<ServerStatus, { state: 'stopped' }> | { state: 'off' } | { state: 'starting' };
+
+const OFF: DisplayedStatus = { state: 'off' };
+const STARTING: DisplayedStatus = { state: 'starting' };
+
 const [ServerStatusContext, useServerStatus] =
-  createRequiredContext<ServerStatus>('ServerStatusContext');
+  createRequiredContext<DisplayedStatus>('ServerStatusContext');
 
 export { useServerStatus };
-
-export function isServerEnabled({ mcpEnabled, entitlement }: Settings): boolean {
-  return mcpEnabled && entitlement === 'pro';
-}
 
 /** Runs the MCP server while it is switched on and the user has Pro. */
 export function McpProvider({ children }: { children: ReactNode }) {
@@ -34,7 +37,7 @@ export function McpProvider({ children }: { children: ReactNode }) {
     [context],
   );
 
-  const isEnabled = isServerEnabled(settings);
+  const isEnabled = settings.mcpEnabled && settings.entitlement === 'pro';
   const getSavedPort = useEffectEvent(() => settings.mcpPort);
   useEffect(() => {
     if (!isEnabled) return;
@@ -49,5 +52,8 @@ export function McpProvider({ children }: { children: ReactNode }) {
     updateSettings(context.database, { mcpPort: boundPort }).catch(() => undefined);
   }, [context, boundPort]);
 
-  return <ServerStatusContext value={status}>{children}</ServerStatusContext>;
+  const enabledStatus = status.state === 'stopped' ? STARTING : status;
+  return (
+    <ServerStatusContext value={isEnabled ? enabledStatus : OFF}>{children}</ServerStatusContext>
+  );
 }

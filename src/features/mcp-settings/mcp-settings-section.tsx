@@ -7,7 +7,7 @@ import { useQuery } from '@/db/use-query';
 import { useDependencies } from '@/platform/dependencies-context';
 import { QueryView, Row, Section, showErrorToast, SkeletonRows, SwitchRow } from '@/ui';
 
-import { isServerEnabled, useServerStatus } from './mcp-provider';
+import { useServerStatus } from './mcp-provider';
 import { ServerStatusLine } from './server-status-line';
 import { useAssistantSettings } from './use-assistant-settings';
 
@@ -27,22 +27,20 @@ export function McpSettingsSection() {
   const { linkOpener } = useDependencies();
   const query = useQuery(loadSection);
   const status = useServerStatus();
+  const isOn = status.state !== 'off';
   const { setServerEnabled, setCredentialAccess } = useAssistantSettings();
 
   return (
     <QueryView query={query} skeleton={<SkeletonRows rowCount={4} />}>
       {({ settings, clientCount }) => (
-        <Section
-          title="Assistant"
-          footer={isServerEnabled(settings) ? `${RUNNING_NOTE} ${ACCESS_NOTE}` : ACCESS_NOTE}
-        >
+        <Section title="Assistant" footer={isOn ? `${RUNNING_NOTE} ${ACCESS_NOTE}` : ACCESS_NOTE}>
           <SwitchRow
             title="MCP server"
-            subtitle={isServerEnabled(settings) ? <ServerStatusLine status={status} /> : undefined}
+            subtitle={isOn ? <ServerStatusLine status={status} /> : undefined}
             icon="broadcast"
             iconColor="blue"
             badge={settings.entitlement === 'pro' ? undefined : { label: 'Pro' }}
-            value={isServerEnabled(settings)}
+            value={isOn}
             onChange={setServerEnabled}
           />
           {status.state === 'permissionDenied' && (

@@ -20,7 +20,7 @@ import { useNow } from './use-now';
 
 const LAST_SEEN_REFRESH_MS = 30_000;
 const FOOTER =
-  'A paired client can read and change your projects while the server runs. It can’t read a value.';
+  'A paired client can read and change your projects while the server runs. It never sees the value of a variable or credential.';
 
 export function PairedClientsScreen() {
   const router = useRouter();
@@ -63,7 +63,7 @@ export function PairedClientsScreen() {
               accessibilityLabel={`Revoke ${client.label}`}
               variant="destructive"
               isCompact
-              onPress={() => confirmRevocation(client)}
+              onPress={() => void confirmRevocation(client)}
             />
           }
         />
@@ -74,7 +74,7 @@ export function PairedClientsScreen() {
             <EmptyState
               icon="laptop"
               title="No paired clients"
-              message="Pair Claude Code, Cursor, VS Code or Codex, and it keeps your stacks, variables and costs current."
+              message="Let Claude Code, Cursor, VS Code or Codex keep your stacks and costs current."
               action={pairAction}
             />
           )}

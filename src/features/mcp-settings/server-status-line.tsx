@@ -1,20 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatAddress } from '@/mcp/http/http-server';
-import type { ServerStatus } from '@/mcp/server-controller';
 import { radii, spacing, Text, useColors, type ColorName } from '@/ui';
 
+import type { DisplayedStatus } from './mcp-provider';
 import { SERVER_PROBLEMS } from './server-problems';
 
-function describeStatus(status: ServerStatus): { text: string; dotColor: ColorName } {
+type EnabledStatus = Exclude<DisplayedStatus, { state: 'off' }>;
+
+function describeStatus(status: EnabledStatus): { text: string; dotColor: ColorName } {
   if (status.state === 'running')
     return { text: formatAddress(status.address), dotColor: 'switchTrack' };
-  if (status.state === 'stopped') return { text: 'Starting…', dotColor: 'outline' };
+  if (status.state === 'starting') return { text: 'Starting…', dotColor: 'outline' };
   return { text: SERVER_PROBLEMS[status.state].title, dotColor: 'warning' };
 }
 
-/** The status of a server that is switched on. */
-export function ServerStatusLine({ status }: { status: ServerStatus }) {
+export function ServerStatusLine({ status }: { status: EnabledStatus }) {
   const colors = useColors();
   const { text, dotColor } = describeStatus(status);
   const isRunning = status.state === 'running';

@@ -1,6 +1,5 @@
-import { updateSettings } from '@/db/repositories/settings';
 import { useDatabase } from '@/db/database-context';
-import type { Settings } from '@/domain/records/settings';
+import { updateSettings } from '@/db/repositories/settings';
 import { usePaywall } from '@/features/billing/use-paywall';
 import { showErrorToast } from '@/ui';
 
@@ -8,16 +7,17 @@ export function useAssistantSettings() {
   const database = useDatabase();
   const { requirePro } = usePaywall();
 
-  function saveSettings(changes: Partial<Settings>): Promise<void> {
-    return updateSettings(database, changes).catch(showErrorToast);
+  async function saveServerSwitch(mcpEnabled: boolean): Promise<void> {
+    if (!mcpEnabled || (await requirePro())) await updateSettings(database, { mcpEnabled });
   }
 
   return {
     /** Switching on shows the paywall first when the user does not have Pro. */
-    async setServerEnabled(mcpEnabled: boolean): Promise<void> {
-      if (!mcpEnabled || (await requirePro())) await saveSettings({ mcpEnabled });
+    setServerEnabled(mcpEnabled: boolean): void {
+      saveServerSwitch(mcpEnabled).catch(showErrorToast);
     },
-    setCredentialAccess: (aiCredentialAccessGlobal: boolean) =>
-      saveSettings({ aiCredentialAccessGlobal }),
+    setCredentialAccess(aiCredentialAccessGlobal: boolean): void {
+      updateSettings(database, { aiCredentialAccessGlobal }).catch(showErrorToast);
+    },
   };
 }

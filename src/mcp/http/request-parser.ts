@@ -1,5 +1,6 @@
-import { Buffer } from 'buffer';
-import { HTTPParser } from 'http-parser-js';
+// The trailing slash selects the npm package, so Node runs the same implementation as the phone.
+import { Buffer } from 'buffer/';
+import { HTTPParser, type OnBodyParser } from 'http-parser-js';
 
 import { MAX_BODY_BYTES, MAX_HEADER_BYTES } from './http-limits';
 import { createErrorResponse, type HttpRequest, type HttpResponse } from './http-message';
@@ -11,6 +12,9 @@ const SLICE_BYTES = 1024;
 const MALFORMED_REQUEST = createErrorResponse(400, 'The request is not valid HTTP/1.1.');
 const BODY_TOO_LARGE = createErrorResponse(413, `The body exceeds ${MAX_BODY_BYTES} bytes.`);
 const HEADERS_TOO_LARGE = createErrorResponse(431, `The headers exceed ${MAX_HEADER_BYTES} bytes.`);
+
+/** The parser declares Node's Buffer, of which it uses only what the npm package also has. */
+type NodeBuffer = Parameters<OnBodyParser>[0];
 
 export interface ParsedRequest extends Omit<HttpRequest, 'remoteAddress'> {
   shouldKeepAlive: boolean;
@@ -47,7 +51,7 @@ function hasAmbiguousLength(headers: Map<string, string>): boolean {
 export function createRequestParser(listeners: RequestListeners): (bytes: Uint8Array) => void {
   const parser = new HTTPParser(HTTPParser.REQUEST);
   let head: Omit<ParsedRequest, 'body'>;
-  let bodyChunks: Uint8Array[] = [];
+  let bodyChunks: Buffer[] = [];
   let bodyByteCount = 0;
   let headerByteCount = 0;
   let isRejected = false;
@@ -79,7 +83,7 @@ export function createRequestParser(listeners: RequestListeners): (bytes: Uint8A
   parser[HTTPParser.kOnBody] = (chunk) => {
     headerByteCount = 0;
     bodyByteCount += chunk.length;
-    bodyChunks.push(chunk);
+    bodyChunks.push(chunk as unknown as Buffer);
     if (bodyByteCount > MAX_BODY_BYTES) rejectRequest(BODY_TOO_LARGE);
   };
 
@@ -92,11 +96,11 @@ export function createRequestParser(listeners: RequestListeners): (bytes: Uint8A
 
   return (bytes) => {
     // The parser decodes lines with Buffer's toString, which a plain Uint8Array lacks.
-    const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+    const buffer = Buffer.from(bytes.buffer as ArrayBuffer, bytes.byteOffset, bytes.byteLength);
     for (let offset = 0; offset < buffer.length && !isRejected; offset += SLICE_BYTES) {
       const sliceByteCount = Math.min(SLICE_BYTES, buffer.length - offset);
       headerByteCount += sliceByteCount;
-      const result = parser.execute(buffer, offset, sliceByteCount);
+      const result = parser.execute(buffer as unknown as NodeBuffer, offset, sliceByteCount);
       if (typeof result !== 'number') rejectRequest(MALFORMED_REQUEST);
       if (headerByteCount > MAX_HEADER_BYTES) rejectRequest(HEADERS_TOO_LARGE);
     }

@@ -19,7 +19,7 @@ export const READ_ONLY: ToolAnnotations = { readOnlyHint: true };
 /** A valid call that cannot be done. `message` tells the model what to do instead. */
 export class ToolError extends UserFacingError {}
 
-interface ToolDefinition<Input extends z.ZodObject, Output extends z.ZodObject> {
+interface ToolDefinition<Input extends z.ZodType, Output extends z.ZodObject> {
   name: string;
   title: string;
   description: string;
@@ -48,13 +48,13 @@ function createInvalidParamsError({ issues }: z.ZodError): ProtocolError {
   );
 }
 
-function convertToJsonSchema(schema: z.ZodObject, io: 'input' | 'output'): Tool['inputSchema'] {
+function convertToJsonSchema(schema: z.ZodType, io: 'input' | 'output'): Tool['inputSchema'] {
   // Without `$schema`, MCP's default dialect applies, and clients that only know draft 7 accept it.
   const { $schema: _dialect, ...jsonSchema } = z.toJSONSchema(schema, { io });
   return jsonSchema as Tool['inputSchema'];
 }
 
-export function defineTool<Input extends z.ZodObject, Output extends z.ZodObject>({
+export function defineTool<Input extends z.ZodType, Output extends z.ZodObject>({
   inputSchema,
   outputSchema,
   annotations,

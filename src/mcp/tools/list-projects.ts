@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { listProjectServices } from '@/db/repositories/project-services';
 import { listProjects } from '@/db/repositories/projects';
 import { toCalendarDate } from '@/domain/dates/calendar-date';
+import { groupBy } from '@/domain/group-by';
 import { loadMonthlySpendByProject } from '@/operations/costs/load-monthly-spend';
 
 import { defineTool, READ_ONLY } from './define-tool';
@@ -29,14 +30,15 @@ export const listProjectsTool = defineTool({
         executor,
         toCalendarDate(executor.clock.now()),
       );
-      const serviceNamesByProjectId = new Map<string, string[]>();
-      for (const { projectId, catalogService } of await listProjectServices(executor)) {
-        const serviceNames = serviceNamesByProjectId.get(projectId) ?? [];
-        serviceNamesByProjectId.set(projectId, [...serviceNames, catalogService.name]);
-      }
+      const servicesByProjectId = groupBy(
+        await listProjectServices(executor),
+        ({ projectId }) => projectId,
+      );
       const projects = (await listProjects(executor)).map((project) => ({
         ...project,
-        services: serviceNamesByProjectId.get(project.id) ?? [],
+        services: (servicesByProjectId.get(project.id) ?? []).map(
+          ({ catalogService }) => catalogService.name,
+        ),
         monthlySpend: describeTotals(spendByProjectId.get(project.id) ?? {}),
       }));
       return { projects };

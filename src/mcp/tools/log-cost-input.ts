@@ -53,32 +53,40 @@ const KIND_SPECIFIC_FIELDS = [
   { field: 'endDate', kinds: ['plan'] },
   { field: 'plan', kinds: ['plan', 'payment'] },
   { field: 'note', kinds: PAYMENT_KINDS },
-] satisfies { field: keyof CostInput; kinds: readonly CostInput['kind'][] }[];
+] satisfies { field: keyof CostFields; kinds: readonly CostFields['kind'][] }[];
 
-export type CostInput = z.output<typeof fieldsSchema>;
+type CostFields = z.output<typeof fieldsSchema>;
 
-/** Accepts only plain decimals: "1,250" means different amounts in different locales. */
-export function parseDecimalAmount({ amount, currency }: CostInput) {
-  return DECIMAL_PATTERN.test(String(amount))
-    ? parseAmount(String(amount), currency, 'en-US')
-    : ({ ok: false, reason: 'Use digits and a decimal point, such as "19.99".' } as const);
-}
-
-export const costInputSchema = fieldsSchema.superRefine((input, context) => {
-  function reportIssue(field: keyof CostInput, message: string): void {
+function parseCostFields(fields: CostFields, context: z.RefinementCtx) {
+  function rejectField(field: keyof CostFields, message: string): never {
     context.addIssue({ code: 'custom', path: [field], message });
+    return z.NEVER;
   }
 
-  const amount = parseDecimalAmount(input);
-  if (!amount.ok) reportIssue('amount', amount.reason);
+  const { kind, period, date, endDate } = fields;
   for (const { field, kinds } of KIND_SPECIFIC_FIELDS) {
-    if (input[field] !== undefined && !kinds.some((kind) => kind === input.kind)) {
-      reportIssue(field, `Omit it when kind is "${input.kind}".`);
+    if (fields[field] !== undefined && !kinds.some((allowedKind) => allowedKind === kind)) {
+      return rejectField(field, `Omit it when kind is "${kind}".`);
     }
   }
-  if (input.kind === 'plan' && !input.period)
-    reportIssue('period', 'Required when kind is "plan".');
-  if (input.endDate && (!input.date || input.endDate < input.date)) {
-    reportIssue('endDate', 'Requires a date (the first billing date) on or before it.');
+  if (endDate && (!date || endDate < date)) {
+    return rejectField('endDate', 'Requires a date (the first billing date) on or before it.');
   }
-});
+
+  // Only plain decimals are accepted: "1,250" means different amounts in different locales.
+  if (!DECIMAL_PATTERN.test(String(fields.amount))) {
+    return rejectField('amount', 'Use digits and a decimal point, such as "19.99".');
+  }
+  const amount = parseAmount(String(fields.amount), fields.currency, 'en-US');
+  if (!amount.ok) return rejectField('amount', amount.reason);
+
+  const input = { ...fields, amountMinor: amount.amountMinor };
+  if (kind !== 'plan') return { ...input, kind };
+  return period
+    ? { ...input, kind, period }
+    : rejectField('period', 'Required when kind is "plan".');
+}
+
+export const costInputSchema = fieldsSchema.transform(parseCostFields);
+
+export type CostInput = z.output<typeof costInputSchema>;

@@ -4,7 +4,6 @@ import { createPayment, findPayment } from '@/db/repositories/payments';
 import { createPlan, findPlan, listPlans } from '@/db/repositories/plans';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { toCalendarDate } from '@/domain/dates/calendar-date';
-import { ValidationError } from '@/domain/errors';
 import type { Money } from '@/domain/money/money';
 import type { Payment } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
@@ -13,7 +12,7 @@ import type { Cryptography } from '@/platform/cryptography/cryptography';
 
 import { hashText } from '../pairing/tokens';
 import { defineTool, ToolError } from './define-tool';
-import { costInputSchema, parseDecimalAmount, type CostInput } from './log-cost-input';
+import { costInputSchema, type CostInput } from './log-cost-input';
 import { describeMoney, moneySchema } from './money-schemas';
 import { filterByReference, resolveProject } from './resolve-project';
 import { findOrAttachService } from './resolve-service';
@@ -44,10 +43,10 @@ function describeCost(record: Plan | Payment): z.input<typeof costSchema> {
     : { ...shared, kind: record.kind, date: record.paidOn, planId: record.planId };
 }
 
-function assertSameCost(record: Plan | Payment, input: CostInput, { amountMinor }: Money): void {
+function assertSameCost(record: Plan | Payment, input: CostInput): void {
   const stored = describeCost(record);
   const isSame =
-    record.amountMinor === amountMinor &&
+    record.amountMinor === input.amountMinor &&
     (['kind', 'currency', 'date', 'period'] as const).every(
       (field) => input[field] === undefined || input[field] === stored[field],
     );
@@ -78,11 +77,16 @@ async function resolvePaidPlanId(
 }
 
 async function createCost(executor: SqlExecutor, cost: NewCost, input: CostInput) {
-  const { kind, period, endDate, plan, note } = input;
+  const { kind, endDate, plan, note } = input;
   const date = input.date ?? toCalendarDate(executor.clock.now());
   if (kind === 'plan') {
-    // The input schema requires the period of a plan.
-    return createPlan(executor, { ...cost, name: plan, period: period!, startDate: date, endDate });
+    return createPlan(executor, {
+      ...cost,
+      name: plan,
+      period: input.period,
+      startDate: date,
+      endDate,
+    });
   }
   const planId = kind === 'payment' ? await resolvePaidPlanId(executor, cost, date, plan) : null;
   return createPayment(executor, { ...cost, kind, planId, paidOn: date, note });
@@ -103,8 +107,6 @@ export const logCostTool = defineTool({
   }),
   run: ({ database, dependencies: { cryptography } }, input) =>
     database.transaction(async (transaction) => {
-      const amount = parseDecimalAmount(input);
-      if (!amount.ok) throw new ValidationError('amount', amount.reason);
       const project = await resolveProject(transaction, input.project);
       const service = await findOrAttachService(transaction, project.id, input.service);
       const id = input.idempotencyKey
@@ -113,13 +115,13 @@ export const logCostTool = defineTool({
       const cost = {
         id,
         projectServiceId: service.id,
-        amountMinor: amount.amountMinor,
+        amountMinor: input.amountMinor,
         currency: input.currency,
       };
 
       const loggedRecord =
         (await findPayment(transaction, id)) ?? (await findPlan(transaction, id));
-      if (loggedRecord) assertSameCost(loggedRecord, input, cost);
+      if (loggedRecord) assertSameCost(loggedRecord, input);
       return {
         project: project.name,
         service: service.catalogService.name,

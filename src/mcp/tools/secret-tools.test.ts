@@ -12,7 +12,7 @@ async function createContextWithCredential(aiCredentialAccessGlobal: boolean, ai
   const context = await createToolContext();
   await context.callTool('add_variables', { ...DESTINATION, variables: [SECRET] });
   const [credential] = await listCredentials(context.database);
-  await updateCredentialFields(context.database, credential!.id, {
+  await updateCredentialFields(context.database, credential.id, {
     aiAccess,
     expiresAt: '2027-03-01',
   });

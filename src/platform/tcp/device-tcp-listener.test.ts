@@ -38,7 +38,7 @@ async function acceptConnection() {
   DeviceEventEmitter.emit('listening', { id: serverId, connection: { localAddress: HOST } });
   const server = await listening;
   emitConnection(serverId);
-  return { server, serverId, connections, connection: connections[0]! };
+  return { server, serverId, connections, connection: connections[0] };
 }
 
 afterEach(() => {
