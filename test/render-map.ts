@@ -1,6 +1,9 @@
+// Mocks the worklets runtime, which the gesture test utilities load.
+import 'expo-router/testing-library';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { createConnection } from '@/db/repositories/connections';
 import { createInstance } from '@/db/repositories/instances';
@@ -42,5 +45,10 @@ export async function renderMap() {
 }
 
 export async function tapMap(name: keyof typeof MAP_POINTS): Promise<void> {
-  await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [MAP_POINTS[name]]));
+  const tap = createGestureController('map-tap');
+  await act(async () => {
+    tap.begin(MAP_POINTS[name]);
+    tap.activate(MAP_POINTS[name]);
+    tap.end(MAP_POINTS[name]);
+  });
 }
