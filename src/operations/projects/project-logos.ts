@@ -4,7 +4,7 @@ import { listProjects } from '@/db/repositories/projects';
 
 import type { OperationContext } from '../operation-context';
 
-const LOGO_DIRECTORY = 'logos';
+export const LOGO_DIRECTORY = 'logos';
 const LOGO_SIDE_PIXELS = 256;
 
 /** Stores the image that the user picks and returns its relative path, or null when cancelled. */

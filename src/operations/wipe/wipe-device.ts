@@ -4,9 +4,9 @@ import { eraseDatabase } from '@/db/erase-database';
 import type { AppDependencies } from '@/platform/app-dependencies';
 
 import type { OperationContext } from '../operation-context';
+import { LOGO_DIRECTORY } from '../projects/project-logos';
 
 const WIPE_REQUEST_KEY = 'wipe-request';
-const LOGO_DIRECTORY = 'logos';
 
 const wipeRequestSchema = z.object({ includesCloudCopy: z.boolean() });
 
