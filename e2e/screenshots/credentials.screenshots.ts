@@ -36,7 +36,9 @@ test('credential detail', async ({ page }) => {
   await pressButton(page, 'Replace value');
   await page.getByRole('textbox', { name: 'Value' }).fill(MULTI_LINE_VALUE);
   await pressButton(page, 'Save');
+  await expect(page.getByText('Previous values')).toBeVisible();
   await pressButton(page, 'Reveal');
+  await expect(page.getByText('BEGIN EXAMPLE KEY')).toBeVisible();
   await saveScreenshot(page, 'credential-revealed');
 
   await page.getByRole('button', { name: 'Delete credential' }).scrollIntoViewIfNeeded();

@@ -4,6 +4,7 @@ import { listCredentials } from '@/db/repositories/credentials';
 import { getSettings } from '@/db/repositories/settings';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
+import { formatCount } from '@/domain/format-count';
 import { useToday } from '@/features/costs/use-today';
 import { QueryView, Row, Section, SkeletonRows } from '@/ui';
 
@@ -44,7 +45,7 @@ export function ServiceCredentialsSection({ projectServiceId }: { projectService
           {totalCount === 0 && <Row title="No credentials yet" titleColor="secondaryText" />}
           {isLockOn && totalCount > 0 && (
             <Row
-              title={totalCount === 1 ? '1 credential' : `${totalCount} credentials`}
+              title={formatCount(totalCount, 'credential')}
               subtitle="Unlock to view"
               icon="lock"
               iconColor="green"

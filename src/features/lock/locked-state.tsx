@@ -27,7 +27,7 @@ export function LockedState() {
           icon="lock"
           title="Credentials are locked"
           message={MESSAGES_BY_STATUS[status] ?? 'Confirm it’s you to see your keys and tokens.'}
-          action={{ label: 'Unlock', icon: 'biometrics', onPress: () => void unlock() }}
+          action={{ label: 'Unlock', icon: 'lockOpen', onPress: () => void unlock() }}
           secondaryAction={status === 'no-passcode' ? openSettingsAction : undefined}
         />
       )}

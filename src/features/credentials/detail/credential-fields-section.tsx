@@ -1,6 +1,7 @@
 import { updateCredentialFields } from '@/db/repositories/credentials';
 import { useSettings } from '@/db/use-settings';
 import { formatShortDate } from '@/domain/dates/format-date';
+import { formatCount } from '@/domain/format-count';
 import type { Credential } from '@/domain/records/credential';
 import { useToday } from '@/features/costs/use-today';
 import { useOperationContext } from '@/operations/operation-context';
@@ -10,7 +11,7 @@ import { getExpiryBadge } from '../expiry-badge';
 
 function describeReminder(remindDaysBefore: number): string {
   if (remindDaysBefore === 0) return 'On the day';
-  return remindDaysBefore === 1 ? '1 day before' : `${remindDaysBefore} days before`;
+  return `${formatCount(remindDaysBefore, 'day')} before`;
 }
 
 export function CredentialFieldsSection({ credential }: { credential: Credential }) {

@@ -1,11 +1,12 @@
 import { useDatabase } from '@/db/database-context';
 import { deleteCredential } from '@/db/repositories/credentials';
+import { formatCount } from '@/domain/format-count';
 import type { CredentialDetail } from '@/operations/credentials/load-credentials';
 import { Row, showErrorToast, showToast, useCloseScreen, useConfirm } from '@/ui';
 
 function describeDeletion({ versions, usages }: CredentialDetail): string {
   const previousCount = versions.length - 1;
-  const previousValues = `${previousCount} previous ${previousCount === 1 ? 'value' : 'values'}`;
+  const previousValues = formatCount(previousCount, 'previous value');
   const values =
     previousCount > 0 ? `Its value and ${previousValues} are deleted.` : 'Its value is deleted.';
   if (usages.length === 0) return `${values} This can’t be undone.`;

@@ -57,7 +57,7 @@ export function CredentialEditor({ detail, defaultValues }: CredentialEditorProp
           control={form.control}
           name="name"
           label="Name"
-          placeholder="Stripe secret key"
+          placeholder="Required"
           autoCorrect={false}
         />
         <ValueField form={form} isNewCredential={!detail} currentVersion={detail?.versions[0]} />
