@@ -17,6 +17,12 @@ function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+function scrollToButton(page: Page, name: string | RegExp) {
+  return page
+    .getByRole('button', { name })
+    .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+}
+
 async function selectMenuItem(page: Page, triggerName: string | RegExp, name: string) {
   await pressButton(page, triggerName);
   await page.getByRole('menuitem', { name }).click();
@@ -41,7 +47,7 @@ async function addVariable(page: Page, key: string, value: string) {
 
 test('environments of a project', async ({ page }) => {
   await openProject(page);
-  await page.getByRole('button', { name: 'Add environment' }).scrollIntoViewIfNeeded();
+  await scrollToButton(page, 'Add environment');
   await saveScreenshot(page, 'environments-section');
 
   await pressButton(page, 'Reorder environments');
@@ -77,7 +83,7 @@ test('environment', async ({ page }) => {
 test('variables of a service', async ({ page }) => {
   await openProject(page);
   await pressButton(page, /^Supabase/);
-  await page.getByRole('button', { name: /^SUPABASE_SERVICE_ROLE_KEY/ }).scrollIntoViewIfNeeded();
+  await scrollToButton(page, /^SUPABASE_SERVICE_ROLE_KEY/);
   await saveScreenshot(page, 'variables-section');
 });
 
@@ -111,7 +117,7 @@ test('import and export', async ({ page }) => {
   await pressButton(page, 'Preview');
   await saveScreenshot(page, 'import-preview');
   await page.getByRole('switch', { name: 'Convert 1 key' }).click();
-  await page.getByRole('button', { name: 'Start over' }).scrollIntoViewIfNeeded();
+  await scrollToButton(page, 'Start over');
   await saveScreenshot(page, 'import-preview-entries');
   await pressButton(page, 'Import');
   await expect(page.getByText('Invoicely · 14 variables')).toBeVisible();

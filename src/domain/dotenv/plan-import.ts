@@ -18,6 +18,8 @@ export interface ImportEntry extends ParsedEntry {
   isSecret: boolean;
   /** The saved variable is encrypted, so its replacement must be too. */
   replacesSecret: boolean;
+  /** The saved value of a plain variable with this key. */
+  savedPlainValue: string | null;
 }
 
 export type SkipReason =
@@ -92,7 +94,17 @@ export function planImport(
     const replacesSecret = saved[0]?.isEncrypted ?? false;
     const isSecret = replacesSecret || (value !== '' && isLikelySecret({ key, value }));
     const status = getStatus(value, saved[0]);
-    plan.entries.push({ key, sourceKey, value, lineNumber, status, isSecret, replacesSecret });
+    const savedPlainValue = replacesSecret ? null : (saved[0]?.value ?? null);
+    plan.entries.push({
+      key,
+      sourceKey,
+      value,
+      lineNumber,
+      status,
+      isSecret,
+      replacesSecret,
+      savedPlainValue,
+    });
   }
 
   plan.skippedLines.sort((left, right) => left.lineNumber - right.lineNumber);

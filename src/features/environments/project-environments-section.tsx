@@ -39,7 +39,7 @@ function EnvironmentRow({ environment }: { environment: EnvironmentSummary }) {
       {...getEnvironmentAppearance(name)}
       badge={getBadge(environment)}
       hasChevron
-      onPress={() => router.push(`/projects/environment/${id}`)}
+      onPress={() => router.navigate(`/projects/environment/${id}`)}
     />
   );
 }
@@ -52,7 +52,7 @@ export function ProjectEnvironmentsSection({ projectId }: { projectId: string })
   const compareAction = {
     label: 'Compare',
     accessibilityLabel: 'Compare environments',
-    onPress: () => router.push(`/projects/compare/${projectId}`),
+    onPress: () => router.navigate(`/projects/compare/${projectId}`),
   };
 
   return (

@@ -3,17 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import type { DotenvEntry } from '@/domain/dotenv/dotenv-entry';
 import type { Variable } from '@/domain/records/variable';
 import { isLikelySecret } from '@/domain/variables/detect-secret';
+import { isLinkedVariable } from '@/domain/variables/linked-variable';
 import { sizes, spacing, SystemIcon, Text } from '@/ui';
 
 const MAX_PREVIEW_LENGTH = 120;
-const MASK = '••••••••••••';
+export const MASK = '••••••••••••';
 
 type PreviewedVariable = Pick<Variable, 'key' | 'value' | 'credentialId' | 'hasMissingCredential'>;
 
 /** One line of `value`, or a mask when it looks secret. */
-function getValueExcerpt({ key, value }: DotenvEntry): string {
-  if (isLikelySecret({ key, value })) return MASK;
+export function getValueExcerpt({ key, value }: DotenvEntry): string {
+  if (value !== '' && isLikelySecret({ key, value })) return MASK;
   return value.slice(0, MAX_PREVIEW_LENGTH).replace(/\r?\n/g, ' ↵ ');
+}
+
+/** What `ValuePreview` shows, as a phrase for an accessibility label. */
+export function describeValue(variable: PreviewedVariable): string {
+  if (isLinkedVariable(variable) || isLikelySecret(variable)) return 'a hidden value';
+  return variable.value === '' ? 'no value' : `the value ${getValueExcerpt(variable)}`;
 }
 
 export function LockedNote({ text }: { text: string }) {

@@ -16,7 +16,7 @@ interface VariableRowProps {
 }
 
 export function openVariableEditor(locator: VariableLocator): void {
-  router.push({ pathname: '/sheets/variable', params: { ...locator } });
+  router.navigate({ pathname: '/sheets/variable', params: { ...locator } });
 }
 
 function getWarning(variable: Variable, hasConflict?: boolean): BadgeProps | undefined {

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Variable } from '@/domain/records/variable';
 import { isLikelySecret } from '@/domain/variables/detect-secret';
@@ -9,16 +9,15 @@ import { useDependencies } from '@/platform/dependencies-context';
 import { Row, Section, showErrorToast, SwitchRow, TextField, useEditorAction } from '@/ui';
 
 import { CredentialPicker } from './credential-picker';
-import { shouldEncrypt, type VariableFormValues } from './variable-form';
+import { shouldEncrypt, type VariableForm } from './variable-form';
 
 interface ValueSectionProps {
-  form: UseFormReturn<VariableFormValues>;
+  form: VariableForm;
   savedVariable: Variable | null;
 }
 
 function getStorageNote(isEncrypted: boolean, looksSecret: boolean): string {
-  if (isEncrypted)
-    return 'Saved as a credential, encrypted on this device. It is decrypted only for an export.';
+  if (isEncrypted) return 'Saved as a credential, encrypted on this device.';
   return looksSecret
     ? 'This looks like a secret. Without encryption it is stored and synced as plain text.'
     : 'Stored as plain text.';
@@ -83,7 +82,7 @@ export function ValueSection({ form, savedVariable }: ValueSectionProps) {
           />
         </Section>
       ) : (
-        <Section footer="The value lives in a credential. It is decrypted only for an export.">
+        <Section footer="The value is kept in a credential, encrypted on this device.">
           <Row
             title={pickedName ?? 'Linked credential'}
             subtitle="Encrypted"

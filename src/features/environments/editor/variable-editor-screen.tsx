@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { deleteVariables } from '@/db/repositories/variables';
 import { useQuery } from '@/db/use-query';
 import { DuplicateError } from '@/domain/errors';
-import { VARIABLE_KEY_PATTERN } from '@/domain/records/variable';
-import { convertToVariableKey } from '@/domain/variables/convert-key';
 import { usePaywall } from '@/features/billing/use-paywall';
-import { ProjectServiceField } from '@/features/services/project-service-field';
 import { useOperationContext } from '@/operations/operation-context';
 import {
   findVariableEditorData,
@@ -15,35 +13,45 @@ import {
   type VariableLocator,
 } from '@/operations/variables/load-environments';
 import { saveVariable } from '@/operations/variables/save-variable';
-import {
-  Banner,
-  DeleteRow,
-  FormSheet,
-  QueryScreen,
-  Row,
-  Section,
-  SelectRow,
-  TextField,
-  type SaveResult,
-} from '@/ui';
+import { Banner, DeleteRow, FormSheet, QueryScreen, Section, type SaveResult } from '@/ui';
 
-import { GroupField } from '../group-field';
+import { KeySection, PlacementSection } from './form-sections';
 import { useChooseContent } from './use-choose-content';
 import { ValueSection } from './value-section';
 import { variableFormSchema, type VariableFormValues } from './variable-form';
 
-type VariableForm = UseFormReturn<VariableFormValues>;
+interface VariableEditorProps {
+  data: VariableEditorData;
+  locator: VariableLocator;
+  /** Runs the write after which the sheet closes. */
+  runFinalWrite: (write: () => Promise<void>) => Promise<void>;
+}
 
 export function VariableEditorScreen(locator: VariableLocator) {
   const query = useQuery(findVariableEditorData, locator);
+  // Encrypting or deleting a variable removes its record. The sheet must then close, so it keeps
+  // the data from before its own write instead of switching to the not-found state.
+  const [retainedQuery, setRetainedQuery] = useState<typeof query | null>(null);
+
+  async function runFinalWrite(write: () => Promise<void>): Promise<void> {
+    setRetainedQuery(query);
+    try {
+      await write();
+    } catch (error) {
+      setRetainedQuery(null);
+      throw error;
+    }
+  }
+
+  const recordName = locator.variableId ? 'variable' : 'environment';
   return (
-    <QueryScreen query={query} recordName={locator.variableId ? 'variable' : 'environment'} isSheet>
-      {(data) => <VariableEditor data={data} locator={locator} />}
+    <QueryScreen query={retainedQuery ?? query} recordName={recordName} isSheet>
+      {(data) => <VariableEditor data={data} locator={locator} runFinalWrite={runFinalWrite} />}
     </QueryScreen>
   );
 }
 
-function VariableEditor({ data, locator }: { data: VariableEditorData; locator: VariableLocator }) {
+function VariableEditor({ data, locator, runFinalWrite }: VariableEditorProps) {
   const { variable } = data;
   const context = useOperationContext();
   const { runWithPaywall } = usePaywall();
@@ -74,7 +82,9 @@ function VariableEditor({ data, locator }: { data: VariableEditorData; locator: 
       content,
     };
     try {
-      const { isCompleted } = await runWithPaywall(() => saveVariable(context, input));
+      const { isCompleted } = await runWithPaywall(() =>
+        runFinalWrite(() => saveVariable(context, input)),
+      );
       return isCompleted ? undefined : 'keep-open';
     } catch (error) {
       if (!(error instanceof DuplicateError)) throw error;
@@ -99,74 +109,10 @@ function VariableEditor({ data, locator }: { data: VariableEditorData; locator: 
               title: `Delete ${variable.key}?`,
               message: variable.credentialId === null ? undefined : 'Its credential is kept.',
             }}
-            onDelete={() => deleteVariables(context.database, [variable.id])}
+            onDelete={() => runFinalWrite(() => deleteVariables(context.database, [variable.id]))}
           />
         </Section>
       )}
     </FormSheet>
-  );
-}
-
-function KeySection({ form, autoFocus }: { form: VariableForm; autoFocus: boolean }) {
-  const key = useWatch({ control: form.control, name: 'key' }).trim();
-  const convertedKey = convertToVariableKey(key);
-  return (
-    <Section>
-      <TextField
-        control={form.control}
-        name="key"
-        label="Key"
-        kind="code"
-        autoCapitalize="characters"
-        autoFocus={autoFocus}
-        placeholder="DATABASE_URL"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('value')}
-      />
-      {convertedKey !== key && VARIABLE_KEY_PATTERN.test(convertedKey) && (
-        <Row
-          title={`Use ${convertedKey}`}
-          titleColor="accent"
-          onPress={() =>
-            form.setValue('key', convertedKey, { shouldDirty: true, shouldValidate: true })
-          }
-        />
-      )}
-    </Section>
-  );
-}
-
-function PlacementSection({ form, data }: { form: VariableForm; data: VariableEditorData }) {
-  const [environmentId, envGroupId, projectServiceId] = useWatch({
-    control: form.control,
-    name: ['environmentId', 'envGroupId', 'projectServiceId'],
-  });
-  return (
-    <Section>
-      {data.environmentId === null && (
-        <SelectRow
-          label="Environment"
-          options={data.environments.map(({ id, name }) => ({ value: id, label: name }))}
-          value={environmentId}
-          error={form.formState.errors.environmentId?.message}
-          onChange={(id) => {
-            form.setValue('environmentId', id, { shouldDirty: true });
-            form.setValue('envGroupId', null);
-          }}
-        />
-      )}
-      <GroupField
-        label="Group"
-        groups={data.groups.filter((group) => group.environmentId === environmentId)}
-        value={envGroupId}
-        onChange={(id) => form.setValue('envGroupId', id, { shouldDirty: true })}
-      />
-      <ProjectServiceField
-        projectId={data.projectId}
-        isOptional
-        value={projectServiceId}
-        onChange={(id) => form.setValue('projectServiceId', id, { shouldDirty: true })}
-      />
-    </Section>
   );
 }

@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createReferenceSchema } from '@/domain/records/fields';
@@ -18,6 +19,8 @@ export const variableFormSchema = z.object({
 });
 
 export type VariableFormValues = z.output<typeof variableFormSchema>;
+
+export type VariableForm = UseFormReturn<VariableFormValues>;
 
 /** Follows the user's choice, including an earlier one to keep a secret-looking value plain. */
 export function shouldEncrypt(

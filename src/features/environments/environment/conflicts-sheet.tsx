@@ -19,7 +19,7 @@ import {
   useSave,
 } from '@/ui';
 
-import { ValuePreview } from '../value-preview';
+import { describeValue, ValuePreview } from '../value-preview';
 
 interface ConflictsSheetProps {
   environment: EnvironmentContents;
@@ -63,7 +63,7 @@ export function ConflictsSheet({ environment, conflictingKeys, onClose }: Confli
         trailing={
           <Button
             label="Keep"
-            accessibilityLabel={`Keep ${variable.key} in ${groupName}, updated ${date}`}
+            accessibilityLabel={`Keep ${variable.key} with ${describeValue(variable)}, in ${groupName}, updated ${date}`}
             variant="tonal"
             isCompact
             onPress={() => void runSave(() => keepVariable(variable))}

@@ -65,9 +65,9 @@ export function useEnvironmentActions({ environment, hasSiblings }: EnvironmentD
 
   const addVariable = () => openVariableEditor({ environmentId });
   const importFile = () =>
-    router.push({ pathname: '/sheets/import-dotenv', params: { environmentId } });
+    router.navigate({ pathname: '/sheets/import-dotenv', params: { environmentId } });
   const exportFile = () =>
-    router.push({ pathname: '/sheets/export-dotenv', params: { projectId, environmentId } });
+    router.navigate({ pathname: '/sheets/export-dotenv', params: { projectId, environmentId } });
 
   const environmentMenuItems: MenuItem[] = [
     { label: 'Import .env', icon: 'import', onSelect: importFile },
@@ -85,7 +85,8 @@ export function useEnvironmentActions({ environment, hasSiblings }: EnvironmentD
       label: 'Compare',
       icon: 'compare',
       isDisabled: !hasSiblings,
-      onSelect: () => router.push(`/projects/compare/${projectId}?environmentId=${environmentId}`),
+      onSelect: () =>
+        router.navigate(`/projects/compare/${projectId}?environmentId=${environmentId}`),
     },
     {
       label: 'Rename',

@@ -12,6 +12,7 @@ import { Banner, Button, EmptyState, QueryScreen, Row, Section, SelectRow, Sheet
 
 import { getEnvironmentAppearance } from '../environment-appearance';
 import { ExportProblems } from './export-problems';
+import { FilePreview } from './file-preview';
 import { TARGET_LABELS } from './target-labels';
 import { useExport } from './use-export';
 
@@ -74,10 +75,7 @@ function ExportSheet(props: ExportScreenProps & { environments: EnvironmentConte
       {dependentKeys && (
         <TargetQuestion dependentKeys={dependentKeys} value={target} onChange={setTarget} />
       )}
-      <Section
-        title="Environment"
-        footer="Secrets are decrypted into the file. Stacktally deletes its copy after you share it."
-      >
+      <Section title="Environment">
         {environments.map(({ id, name, variables }) => (
           <Row
             key={id}
@@ -100,6 +98,7 @@ function ExportSheet(props: ExportScreenProps & { environments: EnvironmentConte
           />
         </Section>
       )}
+      {selected.variables.length > 0 && <FilePreview variables={selected.variables} />}
     </Sheet>
   );
 }

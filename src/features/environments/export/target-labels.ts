@@ -8,6 +8,6 @@ export const TARGET_LABELS: Record<DotenvTarget, { title: string; subtitle: stri
   shell: { title: 'A shell', subtitle: 'source in bash or zsh' },
   standard: {
     title: 'Standard',
-    subtitle: 'Double quotes and escapes. Stacktally imports it exactly.',
+    subtitle: 'Double quotes and backslash escapes',
   },
 };

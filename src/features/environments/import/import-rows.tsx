@@ -1,7 +1,7 @@
 import type { ImportEntry, SkippedLine, SkipReason } from '@/domain/dotenv/plan-import';
 import { IconButton, Row, Text } from '@/ui';
 
-import { LockedNote, PlainValuePreview } from '../value-preview';
+import { getValueExcerpt, LockedNote, PlainValuePreview } from '../value-preview';
 
 const SKIP_REASONS: Record<SkipReason, string> = {
   unparsable: 'Not in the form KEY=value, or a quote isn’t closed',
@@ -24,7 +24,7 @@ function describeEncryption({ credential, replacesSecret }: PreviewEntry): strin
 
 export function EntryRow(props: { entry: PreviewEntry; onToggleEncryption: () => void }) {
   const { entry, onToggleEncryption } = props;
-  const { key, sourceKey, value, status, isSecret, replacesSecret } = entry;
+  const { key, sourceKey, value, status, isSecret, replacesSecret, savedPlainValue } = entry;
   const canToggle = status !== 'unchanged' && !replacesSecret && value !== '';
   const isEncrypted = status === 'unchanged' ? replacesSecret : isSecret;
   return (
@@ -38,6 +38,11 @@ export function EntryRow(props: { entry: PreviewEntry; onToggleEncryption: () =>
           ) : (
             <PlainValuePreview entry={entry} />
           )}
+          {status === 'changed' && savedPlainValue ? (
+            <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+              {`Replaces ${getValueExcerpt({ key, value: savedPlainValue })}`}
+            </Text>
+          ) : null}
           {sourceKey !== key && (
             <Text variant="footnote" color="secondaryText">{`Converted from ${sourceKey}`}</Text>
           )}
