@@ -13,7 +13,7 @@ const FIELDS = ['id', 'key', 'envGroupId', 'projectServiceId', 'credentialId'] a
 /** `projectServiceId` and `credentialId` are as stored, so their records may be deleted. */
 export type VariableKey = Pick<Variable, (typeof FIELDS)[number]>;
 
-/** Lists every variable without reading its value. */
+/** Lists every variable, oldest first, without reading its value. */
 export function listVariableKeys(executor: SqlExecutor): Promise<VariableKey[]> {
   const columns = Object.fromEntries(
     FIELDS.map((field) => [field, quoteColumn('variable', field)]),
@@ -21,6 +21,6 @@ export function listVariableKeys(executor: SqlExecutor): Promise<VariableKey[]> 
   const record = sql.raw(buildJsonObject(columns));
   return queryJsonArray(
     executor,
-    sql`select json_group_array(${record}) from ${variables} where ${isVisible('variable')}`,
+    sql`select json_group_array(${record} order by rowid) from ${variables} where ${isVisible('variable')}`,
   );
 }

@@ -18,5 +18,5 @@ export const TRACK_SPACING = 12;
 export const PORT_RANGE = 32;
 
 export const LABEL_HEIGHT = 18;
-export const MAX_GUTTER_LABEL_WIDTH = 104;
+export const MAX_GUTTER_LABEL_WIDTH = 112;
 export const ARROWHEAD_LENGTH = 9;

@@ -33,8 +33,9 @@ export type Route = {
   labelWidth: number;
 };
 
-const LABEL_CHARACTER_WIDTH = 8;
-const LABEL_PADDING = 12;
+const LABEL_CHARACTER_WIDTH = 7.5;
+/** The label's own padding, and a margin for the capital letters of a short label. */
+const LABEL_PADDING = 24;
 /** CJK characters, which are about twice as wide as Latin letters. */
 const WIDE_CHARACTERS = /[\u2e80-\ud7ff\uff00-\uffef]/g;
 
@@ -76,7 +77,7 @@ function planGutterSegments(from: Cell, to: Cell, labelWidth: number): GutterSeg
   ];
 }
 
-/** Layout runs without font metrics, so this reserves the width of capital letters. */
+/** Layout runs without font metrics, so this is an upper estimate for most text. */
 function estimateLabelWidth(label: string | null): number {
   if (!label) return 0;
   const wideCharacterCount = label.match(WIDE_CHARACTERS)?.length ?? 0;

@@ -25,13 +25,11 @@ async function renderSearch(searchText: string, { lockCredentials = false } = {}
   return { ...app, ...stack };
 }
 
-/** Every tab is mounted, and the Credentials tab lists the same names. */
-function getProjectsTab() {
-  const [tab] = screen.container.queryAll(({ props }) =>
-    /^expo-router-tab:projects/.test(props.nativeID),
-  );
-  if (!tab) throw new Error('The Projects tab is not mounted');
-  return within(tab);
+/** Scopes queries to the results, because the mounted Credentials tab lists the same names. */
+function withinResults() {
+  let element = screen.getByLabelText('Search');
+  while (element.type !== 'RCTScrollView' && element.parent) element = element.parent;
+  return within(element);
 }
 
 describe('search', () => {
@@ -39,7 +37,7 @@ describe('search', () => {
     await renderSearch('mail');
 
     await screen.findByText('MAIL_FROM');
-    const results = getProjectsTab().getAllByText(/^(Instances|Variables|mail.*)$/i);
+    const results = withinResults().getAllByText(/^(Instances|Variables|mail.*)$/i);
 
     expect(results.map(({ children }) => children[0])).toEqual([
       'Instances',
@@ -91,11 +89,15 @@ describe('search', () => {
     expect(screen.queryByText('Mail token')).not.toBeOnTheScreen();
   });
 
-  it('finds a locked credential after authentication', async () => {
-    await renderSearch('mail', { lockCredentials: true });
+  it('continues in the credentials list after one prompt', async () => {
+    const { dependencies, getPathname } = await renderSearch('mail', { lockCredentials: true });
 
     await pressButton(/Search credentials too/);
 
-    expect(await getProjectsTab().findByText('Mail token')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getAllByDisplayValue('mail', { includeHiddenElements: true })).toHaveLength(2),
+    );
+    expect(getPathname()).toBe('/projects/credential');
+    expect(dependencies.authentication.promptCount).toBe(1);
   });
 });
