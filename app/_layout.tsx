@@ -1,9 +1,10 @@
 import { FeatureProviders } from '@/root/feature-providers';
+import { ErrorBoundaryView } from '@/ui';
 import { RootLayout } from '@/ui/navigation/layouts';
 
-export { ErrorBoundaryView as ErrorBoundary } from '@/ui';
+export const ErrorBoundary = ErrorBoundaryView;
 
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: ErrorBoundaryView };
 
 export default function RootRoute() {
   return (

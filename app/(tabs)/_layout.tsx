@@ -1,1 +1,3 @@
 export { TabsLayout as default } from '@/ui/navigation/layouts';
+
+export const unstable_settings = { anchor: 'projects' };

@@ -1,9 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Row } from '../lists/row';
 import { IconButton } from '../primitives/icon-button';
 import { PressableScale } from '../primitives/pressable-scale';
 import { useSystemControls } from '../system-controls/system-controls';
+import { spacing } from '../theme/tokens';
 import { FieldError } from './field-error';
 import { ValuePill } from './value-pill';
 
@@ -22,8 +23,8 @@ export function DateRow({ label, value, onChange, error, onClear }: DateRowProps
     <View>
       <Row
         title={label}
-        trailing={
-          <>
+        value={
+          <View style={styles.controls}>
             {onClear && (
               <IconButton
                 label={`Clear ${label}`}
@@ -33,7 +34,7 @@ export function DateRow({ label, value, onChange, error, onClear }: DateRowProps
               />
             )}
             <DatePicker label={label} value={value} onChange={onChange} hasError={Boolean(error)} />
-          </>
+          </View>
         }
       />
       <FieldError message={error} />
@@ -63,11 +64,19 @@ export function OptionalDateRow({
   return (
     <Row
       title={label}
-      trailing={
-        <PressableScale aria-label={`${label}: ${emptyText}`} onPress={() => onChange(initialDate)}>
+      value={
+        <PressableScale
+          style={styles.controls}
+          aria-label={`${label}: ${emptyText}`}
+          onPress={() => onChange(initialDate)}
+        >
           <ValuePill text={emptyText} color="secondaryText" />
         </PressableScale>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm },
+});

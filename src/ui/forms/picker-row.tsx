@@ -35,7 +35,7 @@ export function PickerRow<Value extends string | null>(props: PickerRowProps<Val
         accessibilityLabel={`${label}: ${selectedLabel}`}
         hasChevron={!isReadOnly}
         onPress={isReadOnly ? undefined : openPicker}
-        trailing={
+        value={
           <View style={styles.selection}>
             {valueIcon}
             <Text color="secondaryText" numberOfLines={1} style={styles.text}>

@@ -15,15 +15,17 @@ export function SelectRow<Value>(props: ChoiceProps<Value> & { error?: string })
     <View>
       <Row
         title={props.label}
-        trailing={
-          <Menu label={`${props.label}: ${selectedLabel}`} items={toMenuItems(props)}>
-            <View style={styles.trigger}>
-              <Text color="secondaryText" numberOfLines={1} style={styles.value}>
-                {selectedLabel}
-              </Text>
-              <SystemIcon name="unfold" color="secondaryText" size={sizes.smallIcon} />
-            </View>
-          </Menu>
+        value={
+          <View style={styles.menu}>
+            <Menu label={`${props.label}: ${selectedLabel}`} items={toMenuItems(props)}>
+              <View style={styles.trigger}>
+                <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+                  {selectedLabel}
+                </Text>
+                <SystemIcon name="unfold" color="secondaryText" size={sizes.smallIcon} />
+              </View>
+            </Menu>
+          </View>
         }
       />
       <FieldError message={props.error} />
@@ -32,10 +34,11 @@ export function SelectRow<Value>(props: ChoiceProps<Value> & { error?: string })
 }
 
 const styles = StyleSheet.create({
+  menu: { marginVertical: -spacing.sm },
   trigger: {
     minHeight: sizes.touchTarget,
-    minWidth: 96,
-    maxWidth: 180,
+    minWidth: sizes.touchTarget,
+    maxWidth: 200,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -23,7 +23,8 @@ export interface RowProps {
   iconColor?: TileColor;
   /** A logo or avatar, instead of `icon`. */
   leading?: ReactNode;
-  value?: string;
+  /** Moves below the title at a large text size. A node must not be pressable with `onPress`. */
+  value?: ReactNode;
   badge?: BadgeProps;
   /** Must not be pressable when the row has `onPress`. */
   trailing?: ReactNode;
@@ -63,10 +64,12 @@ function RowContent(props: RowProps) {
           )}
           {typeof subtitle !== 'string' && subtitle}
         </View>
-        {value !== undefined && (
+        {typeof value === 'string' ? (
           <Text color="secondaryText" isTabular style={!isLargeText && styles.value}>
             {value}
           </Text>
+        ) : (
+          value
         )}
         {badge && <Badge {...badge} />}
       </View>

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { insertProject } from '@/db/repositories/projects';
+
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
@@ -40,4 +42,21 @@ test('leads from an unknown link to Projects', async () => {
   await pressButton('Go to Projects');
   expect(app.getPathname()).toBe('/projects');
   expect(router.canGoBack()).toBe(false);
+});
+
+test('replaces only the screen that throws, and recovers on Try again', async () => {
+  const context = await createTestContext();
+  await insertProject(context.database, { name: 'Acme', logoUri: `logos/${'0'.repeat(64)}.png` });
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  const getUri = jest.spyOn(context.dependencies.fileStore, 'getUri').mockImplementation(() => {
+    throw new Error('getUri failed');
+  });
+  await renderApp({ context });
+  await screen.findByText('Something went wrong');
+  expect(screen.getByText('Stacktally Pro', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  getUri.mockRestore();
+  logError.mockRestore();
+  await pressButton('Try again');
+  expect(await screen.findByText('Acme')).toBeOnTheScreen();
 });

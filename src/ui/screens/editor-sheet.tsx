@@ -1,5 +1,5 @@
 import { usePreventRemove, useRouter, type Href } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { createRequiredContext } from '@/platform/required-context';
 
@@ -36,28 +36,23 @@ export function EditorSheet({
   const closeScreen = useCloseScreen();
   const confirmDiscard = useConfirmDiscard();
   const { runSave, isSaving, errorMessage } = useSave();
-  const [completion, setCompletion] = useState<{ nextRoute?: Href } | null>(null);
-  const [isDiscarded, setIsDiscarded] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
 
-  usePreventRemove(hasUnsavedChanges && !completion && !isDiscarded, async ({ repeat }) => {
+  const disableGuard = usePreventRemove(hasUnsavedChanges && !isClosing, async ({ repeat }) => {
     if (!(await confirmDiscard())) return;
-    setIsDiscarded(true);
+    setIsClosing(true);
     repeat();
   });
 
-  // Closing waits for the render that turns the removal guard off.
-  const leaveSheet = useEffectEvent((nextRoute?: Href) => {
-    closeScreen();
-    if (nextRoute) router.push(nextRoute, { withAnchor: true });
-  });
-  useEffect(() => {
-    if (completion) leaveSheet(completion.nextRoute);
-  }, [completion]);
-
+  // This closes from the handler, not an effect: deleting the record unmounts the editor.
   const runAction: RunEditorAction = (action) =>
     runSave(async () => {
       const result = await action();
-      if (result !== 'keep-open') setCompletion(result ?? {});
+      if (result === 'keep-open') return;
+      setIsClosing(true);
+      disableGuard();
+      closeScreen();
+      if (result) router.push(result.nextRoute, { withAnchor: true });
     });
 
   return (
@@ -68,7 +63,7 @@ export function EditorSheet({
         action={{
           label: saveLabel,
           onPress: () => void runAction(onSave),
-          isDisabled: isSaveDisabled || isSaving || completion !== null,
+          isDisabled: isSaveDisabled || isSaving || isClosing,
         }}
       />
     </EditorActionContext>

@@ -1,0 +1,28 @@
+import { attachServices } from '@/db/repositories/project-services';
+
+import { createTestContext } from '../../../test/create-test-context';
+import { createTestStack } from '../../../test/create-test-stack';
+import { seedPlan } from '../../../test/seed-costs';
+import { loadProjectDetail } from './load-project-detail';
+
+test('lists services that cost money first', async () => {
+  const { database } = await createTestContext();
+  const { projectId } = await createTestStack(database);
+  for (const { id } of await attachServices(database, projectId, ['stripe']))
+    await seedPlan(database, id);
+
+  const detail = await loadProjectDetail(database, projectId, '2027-01-11');
+  expect(detail?.services.map(({ service }) => service.catalogServiceId)).toEqual([
+    'stripe',
+    'vercel',
+  ]);
+});
+
+test("omits an ended plan from its service's active plans", async () => {
+  const { database } = await createTestContext();
+  const { projectId, projectServiceId } = await createTestStack(database);
+  await seedPlan(database, projectServiceId, { endDate: '2026-12-31' });
+
+  const detail = await loadProjectDetail(database, projectId, '2027-01-11');
+  expect(detail?.services).toMatchObject([{ activePlans: [] }]);
+});
