@@ -1,4 +1,4 @@
-import { useNow } from '@/features/mcp-settings/use-now';
+import { useNow } from '@/platform/clock/use-now';
 import type { SyncSummary } from '@/sync/load-sync-summary';
 
 import { useSyncSnapshot } from './sync-context';

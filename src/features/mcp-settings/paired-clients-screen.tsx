@@ -3,7 +3,9 @@ import { useRouter } from 'expo-router';
 import { useDatabase } from '@/db/database-context';
 import { listMcpClients, revokeMcpClient } from '@/db/repositories/mcp-clients';
 import { useQuery } from '@/db/use-query';
+import { formatTimeAgo } from '@/domain/dates/format-time-ago';
 import type { McpClient } from '@/domain/records/mcp-client';
+import { useNow } from '@/platform/clock/use-now';
 import {
   Button,
   EmptyState,
@@ -14,9 +16,6 @@ import {
   showToast,
   useConfirm,
 } from '@/ui';
-
-import { formatLastSeen } from './format-time';
-import { useNow } from './use-now';
 
 const LAST_SEEN_REFRESH_MS = 30_000;
 const FOOTER =
@@ -55,7 +54,7 @@ export function PairedClientsScreen() {
       renderItem={(client) => (
         <Row
           title={client.label}
-          subtitle={formatLastSeen(client.lastSeenAt, now)}
+          subtitle={`Last seen ${formatTimeAgo(client.lastSeenAt, now)}`}
           icon="laptop"
           trailing={
             <Button

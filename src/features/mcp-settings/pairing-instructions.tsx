@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { formatCountdown } from '@/domain/dates/format-countdown';
 import type { ServerAddress } from '@/mcp/http/http-server';
 import { formatPairingCommand } from '@/mcp/pairing/client-configurations';
 import { useDependencies } from '@/platform/dependencies-context';
@@ -16,8 +17,6 @@ import {
   spacing,
   Text,
 } from '@/ui';
-
-import { formatCountdown } from './format-time';
 
 const QR_CODE_SIZE = 148;
 const EXPIRY_WARNING_MS = 60_000;

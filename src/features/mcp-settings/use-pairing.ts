@@ -13,8 +13,7 @@ import {
   type IssuedPairingToken,
 } from '@/mcp/pairing/issue-pairing-token';
 import { useOperationContext } from '@/operations/operation-context';
-
-import { useNow } from './use-now';
+import { useNow } from '@/platform/clock/use-now';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 

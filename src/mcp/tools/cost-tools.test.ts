@@ -89,6 +89,19 @@ test('a payment must name one of several plans', async () => {
   expect(await listPayments(database)).toMatchObject([{ planId: plan?.id }]);
 });
 
+test('a payment in another currency than its plan says what to do', async () => {
+  const { callTool } = await createToolContext();
+  await callTool('log_cost', PLAN);
+  await expect(callTool('log_cost', { ...PAYMENT, currency: 'EUR' })).rejects.toThrow(
+    /use the kind "purchase".*"USD"/,
+  );
+});
+
+test('a payment for a service without a plan has no plan', async () => {
+  const { callTool } = await createToolContext();
+  expect(await callTool('log_cost', PAYMENT)).toMatchObject({ cost: { planId: null } });
+});
+
 test.each([USAGE, PLAN])('simultaneous retries with one key record one $kind', async (cost) => {
   const { callTool, database } = await createToolContext();
   const input = { ...cost, idempotencyKey: 'INV-1' };

@@ -66,13 +66,15 @@ async function resolvePaidPlanId(
   const plans = await listPlans(executor, { projectServiceId: cost.projectServiceId });
   const namedPlans = reference === undefined ? plans : filterByReference(plans, reference);
   const billedPlans = namedPlans.filter((plan) => findCurrentOccurrence(plan, paidOn) !== null);
-  const matches = reference !== undefined && billedPlans.length === 0 ? namedPlans : billedPlans;
-  if (matches.length === 1 || (matches.length === 0 && reference === undefined)) {
-    return matches[0]?.id ?? null;
-  }
+  if (reference === undefined && billedPlans.length === 0) return null;
+
+  const matches = (billedPlans.length > 0 ? billedPlans : namedPlans).filter(
+    ({ currency }) => currency === cost.currency,
+  );
+  if (matches[0] && matches.length === 1) return matches[0].id;
   const choices = plans.map((plan) => ({ name: plan.name, ...describeCost(plan) }));
   throw new ToolError(
-    `Pass the ID of the plan that this pays as plan, or use the kind "purchase" or "usage". The service’s plans: ${JSON.stringify(choices)}`,
+    `A payment must match one plan and its currency. Pass that plan’s ID as plan, or use the kind "purchase" or "usage". The service’s plans: ${JSON.stringify(choices)}`,
   );
 }
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCountdown } from '@/features/mcp-settings/format-time';
-import { useNow } from '@/features/mcp-settings/use-now';
+import { formatCountdown } from '@/domain/dates/format-countdown';
 import { BrandHeader } from '@/features/settings/brand-header';
+import { useNow } from '@/platform/clock/use-now';
 import { useDependencies } from '@/platform/dependencies-context';
 import { Button, Card, FieldError, Input, Sheet, showToast, spacing } from '@/ui';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDependencies } from '@/platform/dependencies-context';
+import { useDependencies } from '../dependencies-context';
 
 /** Returns the clock's time, refreshed every `intervalMs`. */
 export function useNow(intervalMs: number): number {
