@@ -21,3 +21,20 @@ test('search', async ({ page }) => {
   await expect(page.getByText('Search credentials too')).toBeVisible();
   await saveScreenshot(page, 'search-locked');
 });
+
+test('highlighted variables', async ({ page }) => {
+  await openPreview(page, { hasSampleData: true });
+  const keysByDestination = {
+    credential: 'STRIPE_SECRET_KEY',
+    service: 'STRIPE_CURRENCY',
+    environment: 'LOG_LEVEL',
+  };
+
+  for (const [destination, key] of Object.entries(keysByDestination)) {
+    await page.getByRole('searchbox', { name: 'Search', exact: true }).fill(key);
+    await page.getByRole('button', { name: key }).first().click();
+    await expect(page).toHaveURL(new RegExp(`/projects/${destination}/`));
+    await saveScreenshot(page, `search-variable-in-${destination}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});
