@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listEnvironments } from '@/db/repositories/environments';
 
@@ -34,12 +34,11 @@ test('the environments of a project can be reordered', async () => {
   await pressButton('Reorder environments');
   await pressButton('Move staging up');
 
-  await waitFor(async () =>
-    expect(await listEnvironments(database)).toMatchObject([
-      { name: 'staging' },
-      { name: 'production' },
-    ]),
-  );
+  await screen.findByRole('button', { name: 'Move staging up', disabled: true });
+  expect(await listEnvironments(database)).toMatchObject([
+    { name: 'staging' },
+    { name: 'production' },
+  ]);
 });
 
 test('a service lists a variable added from its screen, in the chosen environment', async () => {

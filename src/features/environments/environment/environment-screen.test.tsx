@@ -65,12 +65,7 @@ test('moves a group up', async () => {
 
   await selectMenuItem('Edit group payments', 'Move up');
 
-  await waitFor(async () =>
-    expect(await listEnvGroups(database)).toMatchObject([
-      { name: 'payments' },
-      { name: 'general' },
-    ]),
-  );
+  expect(await listEnvGroups(database)).toMatchObject([{ name: 'payments' }, { name: 'general' }]);
 });
 
 test('deletes a group after naming its variables, and keeps their credentials', async () => {
