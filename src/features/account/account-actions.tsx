@@ -45,7 +45,7 @@ export function AccountActions({ summary: { email, queuedCount } }: { summary: S
           icon="signOut"
           title="Sign out"
           isDisabled={isRunning}
-          onPress={() => runAction(signOut)}
+          onPress={() => void runAction(signOut)}
         />
         <Row
           icon="delete"
@@ -53,7 +53,7 @@ export function AccountActions({ summary: { email, queuedCount } }: { summary: S
           title="Delete account"
           titleColor="error"
           isDisabled={isRunning}
-          onPress={() => runAction(deleteAccount)}
+          onPress={() => void runAction(deleteAccount)}
         />
       </Section>
     </>

@@ -61,7 +61,7 @@ function AccountDetails({ summary }: { summary: SyncSummary }) {
       <MainAction isEnabled={summary.isEnabled} />
       <SyncProblems summary={summary} />
       <Section>
-        <Row icon="mail" iconColor="blue" title={summary.email ?? ''} />
+        <Row icon="mail" iconColor="blue" title="Email" subtitle={summary.email} />
       </Section>
       <KeySyncSection />
       <AccountActions summary={summary} />
@@ -75,7 +75,10 @@ function MainAction({ isEnabled }: { isEnabled: boolean }) {
 
   if (!isEnabled)
     return (
-      <Button label="Turn on sync" onPress={() => engine.setEnabled(true).catch(showErrorToast)} />
+      <Button
+        label="Turn on sync"
+        onPress={() => void engine.setEnabled(true).catch(showErrorToast)}
+      />
     );
   if (outcome?.status === 'sign-in-required')
     return <Button label="Sign in" onPress={openSignIn} />;

@@ -32,12 +32,12 @@ export function CloudWipeChoices({ generation }: { generation: number }) {
       <Button
         label="Keep and upload again"
         variant="tonal"
-        onPress={() => engine.uploadAfterWipe(generation).catch(showErrorToast)}
+        onPress={() => void engine.uploadAfterWipe(generation).catch(showErrorToast)}
       />
       <Button
         label="Erase this device too"
         variant="destructive"
-        onPress={() => eraseDevice().catch(showErrorToast)}
+        onPress={() => void eraseDevice().catch(showErrorToast)}
       />
     </Section>
   );

@@ -37,7 +37,7 @@ export function PendingWipeBanners() {
         needsSignIn
           ? {
               label: 'Finish deleting',
-              onPress: () => offerSignIn(accountId, email).catch(showErrorToast),
+              onPress: () => void offerSignIn(accountId, email).catch(showErrorToast),
             }
           : { label: 'Try now', onPress: engine.syncNow }
       }

@@ -54,7 +54,7 @@ export function describeSyncStatus(
   if (outcome.status === 'offline') {
     return {
       title: 'Offline',
-      detail: withQueue('Sync resumes when you’re back online.'),
+      detail: withQueue('Sync resumes once you’re online.'),
       icon: 'wifiOff',
       color: 'gray',
     };

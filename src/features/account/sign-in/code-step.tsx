@@ -5,7 +5,7 @@ import { formatCountdown } from '@/domain/dates/format-countdown';
 import { BrandHeader } from '@/features/settings/brand-header';
 import { useNow } from '@/platform/clock/use-now';
 import { useDependencies } from '@/platform/dependencies-context';
-import { Button, Card, FieldError, Input, Sheet, showToast, spacing } from '@/ui';
+import { Button, Card, FieldError, Input, Sheet, showToast, sizes, spacing, Text } from '@/ui';
 
 import { useSyncEngine } from '../sync-context';
 import { useAccountAction } from '../use-account-action';
@@ -56,7 +56,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
           label="Sign in"
           isDisabled={code.length < CODE_LENGTH}
           isBusy={isRunning}
-          onPress={() => verifyCode(code)}
+          onPress={() => void verifyCode(code)}
         />
       }
     >
@@ -71,7 +71,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
           autoFocus
           autoComplete="one-time-code"
           inputMode="numeric"
-          placeholder="000000"
+          placeholder="······"
           value={code}
           onChangeText={changeCode}
           style={styles.code}
@@ -79,16 +79,20 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         <FieldError message={errorMessage ?? undefined} />
       </Card>
       <View>
-        <Button
-          label={
-            resendDelayMs > 0
-              ? `Send a new code in ${formatCountdown(resendDelayMs)}`
-              : 'Send a new code'
-          }
-          variant="plain"
-          isDisabled={resendDelayMs > 0 || isRunning}
-          onPress={() => runAction(resendCode)}
-        />
+        {resendDelayMs > 0 ? (
+          <View style={styles.countdown}>
+            <Text color="secondaryText" isCentered isTabular>
+              Send a new code in {formatCountdown(resendDelayMs)}
+            </Text>
+          </View>
+        ) : (
+          <Button
+            label="Send a new code"
+            variant="plain"
+            isDisabled={isRunning}
+            onPress={() => void runAction(resendCode)}
+          />
+        )}
         <Button
           label="Use a different email"
           variant="plain"
@@ -101,6 +105,7 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps) {
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.button, justifyContent: 'center' },
   code: {
     paddingVertical: spacing.lg,
     textAlign: 'center',

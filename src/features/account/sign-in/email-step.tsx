@@ -43,12 +43,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     <Sheet
       title=""
       errorMessage={errorMessage}
-      footer={<Button label="Send code" isBusy={isRunning} onPress={() => sendCode()} />}
+      footer={<Button label="Send code" isBusy={isRunning} onPress={() => void sendCode()} />}
     >
-      <BrandHeader
-        title="Cloud sync"
-        message="Keep the same projects and costs on all your devices."
-      />
+      <BrandHeader title="Cloud sync" message="The same stacks on all your devices." />
       {pendingWipes.map(({ accountId, email }) => (
         <Banner
           key={accountId}
@@ -78,7 +75,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
           isStacked
           placeholder="you@example.com"
           enterKeyHint="send"
-          onSubmitEditing={() => sendCode()}
+          onSubmitEditing={() => void sendCode()}
         />
       </Section>
     </Sheet>
