@@ -17,7 +17,7 @@ async function openService({ isLockOn }: { isLockOn: boolean }) {
 
 test('opens a credential inside the Projects tab', async () => {
   const { getPathname } = await openService({ isLockOn: false });
-  await pressButton(/Service key/);
+  await pressButton('Service key');
   await screen.findByRole('button', { name: 'Reveal' });
   expect(getPathname()).toMatch(/^\/projects\/credential\//);
 });

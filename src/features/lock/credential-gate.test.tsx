@@ -133,11 +133,7 @@ describe('other ways to a credential', () => {
 
 describe('the lock switch', () => {
   async function setLock(isOn: boolean) {
-    const lockSwitch = await screen.findByRole('switch', {
-      name: 'Lock credentials',
-      disabled: false,
-    });
-    await fireEvent(lockSwitch, 'valueChange', isOn);
+    await fireEvent(await screen.findByLabelText('Lock credentials'), 'valueChange', isOn);
   }
 
   async function launchUnlocked(authenticationState = {}) {
@@ -147,11 +143,10 @@ describe('the lock switch', () => {
   }
 
   test('turns the lock on', async () => {
-    await launchUnlocked();
+    const { dependencies } = await launchUnlocked();
     await setLock(true);
-    expect(
-      await screen.findByRole('switch', { name: 'Lock credentials', checked: true }),
-    ).toBeOnTheScreen();
+    await navigateTo('/credentials');
+    await waitFor(() => expect(dependencies.authentication.promptCount).toBe(1));
   });
 
   test('refuses to turn the lock on without a passcode', async () => {

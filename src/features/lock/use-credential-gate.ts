@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useDependencies } from '@/platform/dependencies-context';
@@ -19,11 +19,16 @@ export function useCredentialGate(): boolean {
   const isPresent = useSyncExternalStore(appPresence.subscribe, appPresence.isPresent);
   const isLockOn = settings.status === 'success' && settings.data.lockCredentials;
 
+  // Every tab stays mounted, so a screen that the user has not reached since unlocking stays closed.
+  const [wasOpen, setWasOpen] = useState(false);
+  const isOpen = status === 'unlocked' && (isFocused || wasOpen);
+  if (isOpen !== wasOpen) setWasOpen(isOpen);
+
   useCaptureProtection(isLockOn);
 
   useEffect(() => {
     if (isLockOn && isFocused && isPresent && status === 'locked') void store.getState().unlock();
   }, [isLockOn, isFocused, isPresent, status, store]);
 
-  return settings.status === 'success' && (!isLockOn || status === 'unlocked');
+  return settings.status === 'success' && (!isLockOn || isOpen);
 }

@@ -47,12 +47,12 @@ test('blurs the app switcher on iOS only', async () => {
   );
 });
 
-test('logs a native failure and applies the next change', async () => {
-  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+test('reports a native failure and applies the next change', async () => {
+  const onError = jest.fn();
   screenCapture.preventScreenCaptureAsync.mockRejectedValueOnce(new Error('NoKeyWindow'));
-  deviceScreenGuard.preventCapture()();
+  deviceScreenGuard.preventCapture(onError)();
   await flushPromises();
-  expect(warn).toHaveBeenCalledWith('ScreenGuard call failed', new Error('NoKeyWindow'));
+  expect(onError).toHaveBeenCalledTimes(1);
   expect(screenCapture.allowScreenCaptureAsync).toHaveBeenCalledTimes(1);
 });
 

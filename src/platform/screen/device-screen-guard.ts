@@ -8,20 +8,19 @@ import type { ScreenGuard } from './screen-guard';
 
 const MAXIMUM_BLUR_INTENSITY = 1;
 
+function ignoreError(): void {}
+
 /** Returns a function that takes a hold. `enable` runs for the first hold, `disable` after the last. */
 function createHoldCounter(enable: () => Promise<void>, disable: () => Promise<void>) {
   const holds = new Set<symbol>();
   const enqueue = createSerialQueue();
 
-  function applyChange(change: () => Promise<void>): void {
-    enqueue(change).catch((error: unknown) => console.warn('ScreenGuard call failed', error));
-  }
-
-  return (): Unsubscribe => {
+  return (onError: () => void = ignoreError): Unsubscribe => {
     const hold = Symbol();
-    if (holds.add(hold).size === 1) applyChange(enable);
+    if (holds.add(hold).size === 1) enqueue(enable).catch(onError);
     return () => {
-      if (holds.delete(hold) && holds.size === 0) applyChange(disable);
+      // `disable` fails only when the app has no window, and then nothing is left to undo.
+      if (holds.delete(hold) && holds.size === 0) enqueue(disable).catch(ignoreError);
     };
   };
 }

@@ -164,8 +164,8 @@ describe('the record', () => {
 
   test('saves the assistant switch', async () => {
     const { database, id } = await openCredential();
-    await fireEvent(screen.getByRole('switch', { name: 'Assistant access' }), 'valueChange', false);
-    await screen.findByRole('switch', { name: 'Assistant access', checked: false });
+    await fireEvent(screen.getByLabelText('Assistant access'), 'valueChange', false);
+    await waitFor(() => expect(screen.queryByText(/^Assistants see no credentials/)).toBeNull());
     expect((await findCredential(database, id))?.aiAccess).toBe(false);
   });
 

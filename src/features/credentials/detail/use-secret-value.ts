@@ -44,7 +44,7 @@ export function useSecretValue(version: CredentialVersion) {
   // A masked value is decrypted too, to report a missing key before the user asks for the value.
   useEffect(() => {
     let isCurrent = true;
-    decryptCredentialVersion(dependencies, version)
+    void decryptCredentialVersion(dependencies, version)
       .then((result): SecretState => {
         if (!result.ok) {
           const message = DECRYPTION_FAILURE_MESSAGES[result.reason];
