@@ -67,7 +67,8 @@ test('edits cross between two devices without a refresh', async ({
   await createProject(pageA, 'Invoicely');
   await pageB.getByRole('button', { name: /Invoicely/ }).click();
   await setOnline(pageB, false);
-  await pageB.getByRole('button', { name: /^Edit/ }).first().click();
+  await pageB.getByRole('button', { name: 'Project actions' }).click();
+  await pageB.getByRole('menuitem', { name: 'Edit project' }).click();
   await saveName(pageB, 'Renamed offline');
   await setOnline(pageB, true);
 
