@@ -6,7 +6,7 @@ import { isLikelySecret } from '@/domain/variables/detect-secret';
 import { isLinkedVariable } from '@/domain/variables/linked-variable';
 import { sizes, spacing, SystemIcon, Text } from '@/ui';
 
-const MAX_PREVIEW_LENGTH = 120;
+export const MAX_PREVIEW_LENGTH = 120;
 export const MASK = '••••••••••••';
 
 type PreviewedVariable = Pick<Variable, 'key' | 'value' | 'credentialId' | 'hasMissingCredential'>;

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   labeledValue: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
-  value: { flex: 3 },
+  label: { flex: 3 },
+  value: { flex: 7 },
 });

@@ -57,7 +57,7 @@ test('warns when encryption is turned off for a secret', async () => {
   await renderEnvironment();
   await enterVariable('DB_PASS', 'hunter2');
 
-  await fireEvent(screen.getByRole('switch', { name: 'Store encrypted' }), 'valueChange', false);
+  await fireEvent(screen.getByLabelText('Store encrypted'), 'valueChange', false);
 
   expect(await screen.findByText(/This looks like a secret/)).toBeOnTheScreen();
 });
@@ -84,11 +84,7 @@ test('encrypts a plain variable', async () => {
   const { readValues } = await renderEnvironment({ NOTE: 'private words' });
 
   await pressButton(/^NOTE/);
-  await fireEvent(
-    await screen.findByRole('switch', { name: 'Store encrypted' }),
-    'valueChange',
-    true,
-  );
+  await fireEvent(await screen.findByLabelText('Store encrypted'), 'valueChange', true);
   await pressButton('Save');
 
   expect(await screen.findByText('Encrypted')).toBeOnTheScreen();

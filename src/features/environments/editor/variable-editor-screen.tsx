@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { deleteVariables } from '@/db/repositories/variables';
@@ -20,38 +19,16 @@ import { useChooseContent } from './use-choose-content';
 import { ValueSection } from './value-section';
 import { variableFormSchema, type VariableFormValues } from './variable-form';
 
-interface VariableEditorProps {
-  data: VariableEditorData;
-  locator: VariableLocator;
-  /** Runs the write after which the sheet closes. */
-  runFinalWrite: (write: () => Promise<void>) => Promise<void>;
-}
-
 export function VariableEditorScreen(locator: VariableLocator) {
   const query = useQuery(findVariableEditorData, locator);
-  // Encrypting or deleting a variable removes its record. The sheet must then close, so it keeps
-  // the data from before its own write instead of switching to the not-found state.
-  const [retainedQuery, setRetainedQuery] = useState<typeof query | null>(null);
-
-  async function runFinalWrite(write: () => Promise<void>): Promise<void> {
-    setRetainedQuery(query);
-    try {
-      await write();
-    } catch (error) {
-      setRetainedQuery(null);
-      throw error;
-    }
-  }
-
-  const recordName = locator.variableId ? 'variable' : 'environment';
   return (
-    <QueryScreen query={retainedQuery ?? query} recordName={recordName} isSheet>
-      {(data) => <VariableEditor data={data} locator={locator} runFinalWrite={runFinalWrite} />}
+    <QueryScreen query={query} recordName={locator.variableId ? 'variable' : 'environment'} isSheet>
+      {(data) => <VariableEditor data={data} locator={locator} />}
     </QueryScreen>
   );
 }
 
-function VariableEditor({ data, locator, runFinalWrite }: VariableEditorProps) {
+function VariableEditor({ data, locator }: { data: VariableEditorData; locator: VariableLocator }) {
   const { variable } = data;
   const context = useOperationContext();
   const { runWithPaywall } = usePaywall();
@@ -82,9 +59,7 @@ function VariableEditor({ data, locator, runFinalWrite }: VariableEditorProps) {
       content,
     };
     try {
-      const { isCompleted } = await runWithPaywall(() =>
-        runFinalWrite(() => saveVariable(context, input)),
-      );
+      const { isCompleted } = await runWithPaywall(() => saveVariable(context, input));
       return isCompleted ? undefined : 'keep-open';
     } catch (error) {
       if (!(error instanceof DuplicateError)) throw error;
@@ -109,7 +84,7 @@ function VariableEditor({ data, locator, runFinalWrite }: VariableEditorProps) {
               title: `Delete ${variable.key}?`,
               message: variable.credentialId === null ? undefined : 'Its credential is kept.',
             }}
-            onDelete={() => runFinalWrite(() => deleteVariables(context.database, [variable.id]))}
+            onDelete={() => deleteVariables(context.database, [variable.id])}
           />
         </Section>
       )}

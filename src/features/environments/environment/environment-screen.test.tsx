@@ -4,7 +4,10 @@ import { createRecord } from '@/db/records/write-records';
 import { listCredentials } from '@/db/repositories/credentials';
 import { listEnvGroups } from '@/db/repositories/env-groups';
 import { deleteEnvironment } from '@/db/repositories/environments';
+import { palettes } from '@/ui/theme/tokens';
 
+import { createTestEnvironment } from '../../../../test/create-test-environment';
+import { renderApp } from '../../../../test/render-app';
 import { renderEnvironment, type TestEnvironment } from '../../../../test/render-environment';
 import { pressAlertButton, selectMenuItem } from '../../../../test/system-controls';
 import { enterText, pressButton } from '../../../../test/user-actions';
@@ -38,6 +41,20 @@ test('filters variables by key', async () => {
 
   expect(await screen.findByText('VAR_C')).toBeOnTheScreen();
   expect(screen.queryByText('VAR_A')).toBeNull();
+});
+
+test('highlights the variable that the route names', async () => {
+  const { context, environmentId, getVariable } = await createTestEnvironment({ A: '1', B: '2' });
+  const { id } = await getVariable('B');
+
+  await renderApp({
+    context,
+    path: `/projects/environment/${environmentId}?highlightedVariableId=${id}`,
+  });
+
+  const highlight = { backgroundColor: palettes.light.accentSurface };
+  expect((await screen.findByRole('button', { name: /^B 2/ })).parent).toHaveStyle(highlight);
+  expect(screen.getByRole('button', { name: /^A 1/ }).parent).not.toHaveStyle(highlight);
 });
 
 test('creates a group', async () => {

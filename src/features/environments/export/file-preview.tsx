@@ -1,11 +1,21 @@
+import { encodeValue } from '@/domain/dotenv/encode-value';
 import { formatCount } from '@/domain/format-count';
 import type { Variable } from '@/domain/records/variable';
+import { isLikelySecret } from '@/domain/variables/detect-secret';
 import { isLinkedVariable } from '@/domain/variables/linked-variable';
 import { Section, Text } from '@/ui';
 
-import { getValueExcerpt, MASK } from '../value-preview';
+import { MASK, MAX_PREVIEW_LENGTH } from '../value-preview';
 
 const PREVIEW_LINE_COUNT = 6;
+
+function getPreviewValue(variable: Variable): string {
+  const isHidden =
+    isLinkedVariable(variable) || (variable.value !== '' && isLikelySecret(variable));
+  return isHidden
+    ? MASK
+    : (encodeValue(variable.value.slice(0, MAX_PREVIEW_LENGTH), 'standard') ?? '');
+}
 
 /** The first keys of the file, without decrypting anything. `variables` are sorted by key. */
 export function FilePreview({ variables }: { variables: readonly Variable[] }) {
@@ -20,7 +30,7 @@ export function FilePreview({ variables }: { variables: readonly Variable[] }) {
         <Text key={variable.id} variant="footnote" isMonospace numberOfLines={1}>
           {variable.key}
           <Text variant="footnote" color="secondaryText" isMonospace>
-            ={isLinkedVariable(variable) ? MASK : getValueExcerpt(variable)}
+            ={getPreviewValue(variable)}
           </Text>
         </Text>
       ))}

@@ -17,7 +17,7 @@ async function previewText(text: string) {
 }
 
 async function setSwitch(name: string, isOn: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 async function confirmImport() {
