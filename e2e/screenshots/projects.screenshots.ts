@@ -56,9 +56,14 @@ test('a project', async ({ page }) => {
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit links');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose logo');
+  await (await fileChooser).setFiles('assets/icon.png');
+  await expect(page.getByText('Change logo')).toBeVisible();
   await saveScreenshot(page, 'projects-edit');
 
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Invoicely' })).toBeVisible();
   await pressButton(page, /^Show all \d+$/);
   await saveScreenshot(page, 'projects-services');
 });

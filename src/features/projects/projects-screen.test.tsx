@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import * as summaries from '@/operations/projects/load-project-summaries';
+
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
@@ -34,5 +36,12 @@ test('shows the cards again when the search is cleared', async () => {
   await enterText('Search', 'nothing like this');
   await screen.findByText('No results');
   await pressButton('Clear search');
+  expect(await screen.findByRole('button', { name: /Globex No costs/ })).toBeOnTheScreen();
+});
+
+test('loads the projects on Retry after a failed read', async () => {
+  jest.spyOn(summaries, 'loadProjectSummaries').mockRejectedValueOnce(new Error('disk I/O error'));
+  await openProjects();
+  await pressButton('Retry');
   expect(await screen.findByRole('button', { name: /Globex No costs/ })).toBeOnTheScreen();
 });

@@ -9,7 +9,8 @@ type AlertContent = Omit<AlertProps, 'onClose'>;
 /** Resolves to the pressed button's index, or to null when the alert is dismissed. */
 type ShowAlert = (content: AlertContent) => Promise<number | null>;
 
-export const [AlertContext, useAlert] = createRequiredContext<ShowAlert>('AlertContext');
+const [AlertContext, useAlert] = createRequiredContext<ShowAlert>('AlertContext');
+export { useAlert };
 
 /** Shows alerts one at a time, in the order they were requested. */
 export function AlertProvider({ children }: { children: ReactNode }) {

@@ -42,6 +42,21 @@ export interface RowProps {
   accessibilityLabel?: string;
 }
 
+function SelectionMark({
+  isSelected,
+  selectionRole,
+}: Pick<RowProps, 'isSelected' | 'selectionRole'>) {
+  if (isSelected === undefined) return null;
+  if (selectionRole === 'radio') return isSelected && <SystemIcon name="check" color="accent" />;
+  return (
+    <SystemIcon
+      name={isSelected ? 'checkCircle' : 'circle'}
+      color={isSelected ? 'accent' : 'outline'}
+      size={spacing.xl}
+    />
+  );
+}
+
 function RowContent(props: RowProps) {
   const { title, subtitle, titleColor, isMonospace, icon, value, badge } = props;
   const isLargeText = useIsLargeText();
@@ -74,7 +89,7 @@ function RowContent(props: RowProps) {
         {badge && <Badge {...badge} />}
       </View>
       {props.trailing}
-      {props.isSelected && <SystemIcon name="check" color="accent" />}
+      <SelectionMark isSelected={props.isSelected} selectionRole={props.selectionRole} />
       {props.hasChevron && (
         <SystemIcon name="chevronRight" color="outline" size={sizes.smallIcon} />
       )}

@@ -23,6 +23,7 @@ export const ICON_SYMBOLS = {
   chevronDown: ['chevron.down', 'keyboard_arrow_down'],
   chevronLeft: ['chevron.left', 'chevron_left'],
   chevronRight: ['chevron.right', 'chevron_right'],
+  circle: ['circle', 'radio_button_unchecked'],
   clock: ['clock', 'schedule'],
   close: ['xmark', 'close'],
   cloud: ['cloud', 'cloud'],

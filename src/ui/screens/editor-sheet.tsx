@@ -14,8 +14,9 @@ export type SaveResult = void | 'keep-open' | { nextRoute: Href };
 /** Runs an action such as Delete like a save: the sheet shows its failure, or else closes. */
 type RunEditorAction = (action: () => Promise<SaveResult>) => Promise<void>;
 
-export const [EditorActionContext, useEditorAction] =
+const [EditorActionContext, useEditorAction] =
   createRequiredContext<RunEditorAction>('EditorActionContext');
+export { useEditorAction };
 
 export interface EditorSheetProps extends Omit<SheetProps, 'action' | 'errorMessage'> {
   hasUnsavedChanges: boolean;

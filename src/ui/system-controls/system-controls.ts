@@ -43,7 +43,7 @@ export interface DatePickerProps {
   hasError: boolean;
 }
 
-export interface AlertButton {
+interface AlertButton {
   label: string;
   style?: 'default' | 'cancel' | 'destructive';
 }

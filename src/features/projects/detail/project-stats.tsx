@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   stat: {
     flexGrow: 1,
-    minWidth: '27%',
+    minWidth: '22%',
     gap: spacing.xxs,
     padding: spacing.md,
     borderRadius: radii.button,
