@@ -14,7 +14,7 @@ async function scrollDown(page: Page, distance: number) {
 
 test('no costs', async ({ page }) => {
   await openPreview(page, { path: '/costs' });
-  await expect(page.getByText('No costs yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No costs yet' })).toBeVisible();
   await saveScreenshot(page, 'costs-empty');
 });
 
@@ -78,6 +78,40 @@ test('new plan', async ({ page }) => {
 
   await page.getByRole('button', { name: /^Currency: \w{3}$/ }).click();
   await saveScreenshot(page, 'plan-currency');
+});
+
+test('long name and seven-digit amount', async ({ page }) => {
+  await openPreview(page, { hasSampleData: true, path: '/costs' });
+  await selectMenuItem(page, 'Add cost', 'Plan');
+  await page.getByLabel('Amount').fill('1234567.89');
+  await page.getByRole('button', { name: /^Service:/ }).click();
+  await page
+    .getByRole('radio', { name: /Vercel/ })
+    .first()
+    .click();
+  await page
+    .getByRole('textbox', { name: 'Name' })
+    .fill('Enterprise agreement '.repeat(4).slice(0, 80));
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByLabel(/^Total: \$1,234,/)).toBeVisible();
+  await saveScreenshot(page, 'costs-long-values');
+
+  await scrollDown(page, 800);
+  await saveScreenshot(page, 'costs-long-values-renewals');
+});
+
+test('costs of a project and a service', async ({ page }) => {
+  await openPreview(page, { hasSampleData: true });
+  await page.getByRole('button', { name: /Invoicely/ }).click();
+  await page.getByRole('button', { name: /Last 30 days/ }).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'costs-of-project');
+
+  await page
+    .getByRole('button', { name: /Supabase/ })
+    .first()
+    .click();
+  await expect(page.getByRole('heading', { name: 'Payments' })).toBeVisible();
+  await saveScreenshot(page, 'costs-of-service');
 });
 
 test('price change', async ({ page }) => {

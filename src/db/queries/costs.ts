@@ -33,7 +33,8 @@ export function listSpendPayments(
   const isInProject = matchIfDefined(projectServices.projectId, projectId);
   return listRecords(executor, 'payment', {
     where: and(
-      or(isDatedIn(range), ...replacementConditions),
+      // Without the subquery, SQLite searches by service and visits every payment ever logged.
+      sql`rowid in (select rowid from ${payments} where ${or(isDatedIn(range), ...replacementConditions)})`,
       matchIfDefined(payments.projectServiceId, projectServiceId),
       matchParent(payments.projectServiceId, 'projectService', isInProject),
     ),

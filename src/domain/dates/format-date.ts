@@ -8,6 +8,8 @@ const OPTIONS_BY_STYLE = {
   monthDay: { month: 'short', day: 'numeric' },
   /** January 2027 */
   monthYear: { year: 'numeric', month: 'long' },
+  /** Jan 2027 */
+  shortMonthYear: { year: 'numeric', month: 'short' },
   /** Jan */
   month: { month: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -100,7 +100,7 @@ function PaymentsSection({ projectServiceId, costs: { plans, payments }, today }
   return (
     <Section
       title="Payments"
-      action={{ label: 'Add', accessibilityLabel: 'Log payment', onPress: logPayment }}
+      action={{ label: 'Log', accessibilityLabel: 'Log payment', onPress: logPayment }}
     >
       {payments.length === 0 && (
         <Row

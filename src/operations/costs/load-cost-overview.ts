@@ -17,7 +17,7 @@ export interface CostOverview extends LoadedSpend {
   /** The filter that the figures reflect: a project or currency that is gone has become null. */
   filter: CostFilter;
   projects: Project[];
-  /** Empty when there are no plans and no payments. */
+  /** The most recently used first. Empty when there are no plans and no payments. */
   currencies: string[];
 }
 
@@ -27,7 +27,7 @@ export async function loadCostOverview(
   today: string,
 ): Promise<CostOverview> {
   const projects = await listProjects(executor);
-  const currencies = (await listUsedCurrencies(executor)).sort();
+  const currencies = await listUsedCurrencies(executor);
   const projectId = projects.find(({ id }) => id === requested.projectId)?.id;
   const currency = currencies.find((code) => code === requested.currency);
 

@@ -11,6 +11,8 @@ import { getChargeTitle, KIND_LABELS } from '../cost-labels';
 import { getPaymentEditorRoute, getPlanEditorRoute } from '../cost-routes';
 import { useCostFormatters } from '../use-cost-formatters';
 
+const MAX_INLINE_AMOUNT_LENGTH = 10;
+
 interface ChargeRowProps {
   charge: Charge;
   details: ChargeDetails;
@@ -36,6 +38,7 @@ export function ChargeRow({ charge, details, today, isRenewal }: ChargeRowProps)
   const subtitle = `${formatDay(charge.date)} · ${source?.project.name}`;
   const amount = formatAmount(charge);
   const estimateStatus = isRenewal ? formatRelativeDate(charge.date, today) : 'Estimate';
+  const isStacked = isLargeText || amount.length > MAX_INLINE_AMOUNT_LENGTH;
   const status = payment ? KIND_LABELS[payment.kind] : estimateStatus;
 
   function openPaymentEditor() {
@@ -55,11 +58,18 @@ export function ChargeRow({ charge, details, today, isRenewal }: ChargeRowProps)
   return (
     <Row
       title={title}
-      subtitle={isLargeText ? `${amount} · ${status}\n${subtitle}` : subtitle}
-      accessibilityLabel={`${title}, ${amount}, ${status}, ${subtitle}`}
+      subtitle={
+        isStacked ? (
+          `${subtitle}\n${amount} · ${status}`
+        ) : (
+          <Text variant="footnote" color="secondaryText" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )
+      }
       leading={source && <ServiceLogo service={source.service} size={sizes.rowLogo} />}
       trailing={
-        !isLargeText && (
+        !isStacked && (
           <View style={[styles.amount, payment && styles.beforeChevron]}>
             <Text isTabular>{amount}</Text>
             <Text variant="footnote" color={payment || isRenewal ? 'secondaryText' : 'accent'}>

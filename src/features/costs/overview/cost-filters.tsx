@@ -21,7 +21,9 @@ interface CostFiltersProps {
 
 export function CostFilters({ overview, selection, range, onChange }: CostFiltersProps) {
   const projectOptions = overview.projects.map(({ id, name }) => ({ value: id, label: name }));
-  const currencyOptions = overview.currencies.map((code) => ({ value: code, label: code }));
+  const currencyOptions = [...overview.currencies]
+    .sort()
+    .map((code) => ({ value: code, label: code }));
 
   function changePreset(preset: RangePreset) {
     const customRange = selection.customRange ?? (preset === 'custom' ? range : null);

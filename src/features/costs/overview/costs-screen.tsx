@@ -14,7 +14,7 @@ import { useAddCostItems } from '../use-add-cost-items';
 import { useToday } from '../use-today';
 import { BreakdownRow } from './breakdown-row';
 import { CostFilters } from './cost-filters';
-import { listCostSections, type CostListItem, type SectionKey } from './cost-sections';
+import { listCostSections, type CostListItem, type SectionKey } from './overview-sections';
 import { CostsEmptyState } from './costs-empty-state';
 import { CostsSkeleton } from './costs-skeleton';
 import { TotalCard } from './total-card';
@@ -33,6 +33,7 @@ export function CostsScreen() {
     actions: [{ label: 'Add cost', icon: 'add', items: addCostItems }],
   } as const;
 
+  // The same list stays mounted in every state, so the native large title keeps tracking it.
   if (!overview || !report || overview.currencies.length === 0) {
     return (
       <ListScreen

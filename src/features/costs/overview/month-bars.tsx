@@ -1,7 +1,7 @@
 import { Canvas, Group, Line, Rect } from '@shopify/react-native-skia';
 
 import type { ChargeGroup } from '@/domain/spend/group-charges';
-import { opacities, radii, useColors } from '@/ui';
+import { radii, useColors } from '@/ui';
 
 export const PLOT_HEIGHT = 112;
 const MAX_BAR_WIDTH = 56;
@@ -35,16 +35,19 @@ export function MonthBars({ months, maxMinor, width, selectedMonth }: MonthBarsP
       rx: radius,
       ry: radius,
     };
+    // Unselected bars turn gray: a faded paid color would look like the estimated one.
     const isDimmed = selectedMonth !== null && selectedMonth !== key;
+    const paidColor = isDimmed ? colors.outline : colors.accent;
+    const estimatedColor = isDimmed ? colors.fill : colors.accentMuted;
     return (
-      <Group key={key} clip={outline} opacity={isDimmed ? opacities.disabled : 1}>
-        <Rect x={x} y={y} width={barWidth} height={estimatedHeight} color={colors.accentMuted} />
+      <Group key={key} clip={outline}>
+        <Rect x={x} y={y} width={barWidth} height={estimatedHeight} color={estimatedColor} />
         <Rect
           x={x}
           y={y + estimatedHeight}
           width={barWidth}
           height={height - estimatedHeight}
-          color={colors.accent}
+          color={paidColor}
         />
       </Group>
     );

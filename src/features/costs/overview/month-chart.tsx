@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatDate } from '@/domain/dates/format-date';
+import { formatDate, type DateStyle } from '@/domain/dates/format-date';
 import { getCurrencyExponent } from '@/domain/money/currencies';
 import { formatMoney, formatWholeMoney } from '@/domain/money/format-money';
 import type { ChargeGroup } from '@/domain/spend/group-charges';
@@ -38,13 +38,13 @@ export function MonthChart({ months, currency, selectedMonth, onSelectMonth }: M
   const labelInterval = Math.ceil(
     (LABEL_WIDTH * fontScale * visibleMonths.length) / (plotWidth || 1),
   );
-  const formatMonth = (month?: ChargeGroup) =>
-    month && formatDate(`${month.key}-01`, locale, 'monthYear');
+  const formatMonth = (month: ChargeGroup | undefined, style: DateStyle) =>
+    month && formatDate(`${month.key}-01`, locale, style);
 
   function describeMonth(month: ChargeGroup): string {
     const total = formatMoney(month.totalMinor, currency, locale);
     const estimated = formatMoney(month.estimatedMinor, currency, locale);
-    return `${formatMonth(month)}: ${total}, of which ${estimated} estimated`;
+    return `${formatMonth(month, 'monthYear')}: ${total}, of which ${estimated} estimated`;
   }
 
   function toggleMonth(month: string) {
@@ -89,7 +89,7 @@ export function MonthChart({ months, currency, selectedMonth, onSelectMonth }: M
                   numberOfLines={1}
                 >
                   {(visibleMonths.length - 1 - index) % labelInterval === 0 &&
-                    formatDate(`${month.key}-01`, locale, 'month')}
+                    formatMonth(month, 'month')}
                 </Text>
               </View>
             </Pressable>
@@ -114,7 +114,8 @@ export function MonthChart({ months, currency, selectedMonth, onSelectMonth }: M
             onPress={() => setPageIndex(pageIndex + 1)}
           />
           <Text variant="footnote" color="secondaryText" isCentered style={styles.pageLabel}>
-            {formatMonth(visibleMonths[0])} – {formatMonth(visibleMonths.at(-1))}
+            {formatMonth(visibleMonths[0], 'shortMonthYear')} –{' '}
+            {formatMonth(visibleMonths.at(-1), 'shortMonthYear')}
           </Text>
           <IconButton
             label="Later months"

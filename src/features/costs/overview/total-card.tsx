@@ -22,6 +22,8 @@ import {
 import type { CostSelection } from './cost-selection';
 import { MonthChart } from './month-chart';
 
+const MAX_LARGE_TOTAL_LENGTH = 12;
+
 interface TotalCardProps {
   report: CostReport;
   /** The dates that the totals cover: the selected month, or else the whole range. */
@@ -50,6 +52,7 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
   const total = report.totals.find(({ key }) => key === currency) ?? createEmptyGroup(currency);
   const otherTotals = report.totals.filter(({ key }) => key !== currency);
   const format = (amountMinor: number, code = currency) => formatMoney(amountMinor, code, locale);
+  const totalText = format(total.totalMinor);
 
   return (
     <>
@@ -59,11 +62,13 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
             {formatDateRange(range, locale)}
           </Text>
           <Text
-            aria-label={`Total: ${format(total.totalMinor)}`}
-            variant={isLargeText ? 'title' : 'largeTitle'}
+            aria-label={`Total: ${totalText}`}
+            variant={
+              isLargeText || totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'heading' : 'largeTitle'
+            }
             isTabular
           >
-            {format(total.totalMinor)}
+            {totalText}
           </Text>
           <View style={styles.legend}>
             <LegendItem color="accent" text={`${format(total.paidMinor)} paid`} />

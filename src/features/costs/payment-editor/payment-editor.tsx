@@ -2,26 +2,19 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { useDatabase } from '@/db/database-context';
-import { createPayment, deletePayment, updatePayment } from '@/db/repositories/payments';
+import { createPayment, updatePayment } from '@/db/repositories/payments';
 import { PAYMENT_KINDS, type PaymentInput } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
 import { ProjectServiceField } from '@/features/services/project-service-field';
 import type { PaymentEditorData } from '@/operations/costs/load-editor-data';
 import { useDependencies } from '@/platform/dependencies-context';
-import {
-  DateRow,
-  DeleteRow,
-  FormSheet,
-  Section,
-  SegmentedControl,
-  showToast,
-  TextField,
-} from '@/ui';
+import { DateRow, FormSheet, Section, SegmentedControl, showToast, TextField } from '@/ui';
 
 import { KIND_LABELS } from '../cost-labels';
 import type { PaymentEditorParams } from '../cost-routes';
 import { AmountField } from '../forms/amount-field';
 import { useToday } from '../use-today';
+import { DeletePaymentSection } from './delete-payment-section';
 import { PaymentEffectNotice } from './payment-effect-notice';
 import {
   createNewPaymentValues,
@@ -86,14 +79,20 @@ export function PaymentEditor({
     changeCurrency(nextPlan.currency);
   }
 
-  async function savePayment(input: PaymentInput) {
+  async function savePayment(values: PaymentInput) {
+    // The selected plan may have been deleted elsewhere since it was chosen.
+    const input = { ...values, planId: plan?.id ?? null };
     await (payment ? updatePayment(database, payment.id, input) : createPayment(database, input));
     showToast(`${KIND_LABELS[input.kind]} saved`);
   }
 
   return (
     <FormSheet
-      title={`${payment ? 'Edit' : 'New'} ${KIND_LABELS[kind].toLowerCase()}`}
+      title={
+        params.paidOn && kind === 'payment'
+          ? 'Mark as paid'
+          : `${payment ? 'Edit' : 'New'} ${KIND_LABELS[kind].toLowerCase()}`
+      }
       form={form}
       isSaveDisabled={Object.keys(errors).length > 0}
       onSave={savePayment}
@@ -150,21 +149,7 @@ export function PaymentEditor({
           multiline
         />
       </Section>
-      {payment && (
-        <Section>
-          <DeleteRow
-            label={`Delete ${KIND_LABELS[payment.kind].toLowerCase()}`}
-            confirmation={{
-              title: `Delete this ${KIND_LABELS[payment.kind].toLowerCase()}?`,
-              message:
-                payment.planId && payment.kind === 'payment'
-                  ? 'If no other payment covers its period, the estimate counts again.'
-                  : 'It is removed from every total.',
-            }}
-            onDelete={() => deletePayment(database, payment.id)}
-          />
-        </Section>
-      )}
+      {payment && <DeletePaymentSection payment={payment} />}
     </FormSheet>
   );
 }

@@ -19,7 +19,14 @@ interface PlanFieldProps {
 }
 
 function listPlanOptions({ plans, sources }: PaymentEditorData, today: string, locale: string) {
-  return sortEndedPlansLast(plans, today).map((plan): PickerOption<string | null> => {
+  const sortedPlans = plans
+    .map((plan) => ({
+      plan,
+      title: getChargeTitle(sources.get(plan.projectServiceId), plan).toLowerCase(),
+    }))
+    .sort((first, second) => (first.title < second.title ? -1 : 1))
+    .map(({ plan }) => plan);
+  return sortEndedPlansLast(sortedPlans, today).map((plan): PickerOption<string | null> => {
     const source = sources.get(plan.projectServiceId);
     const amount = formatMoney(getPlanAmount(plan, today), plan.currency, locale);
     const price = `${amount} ${PERIOD_LABELS[plan.period].toLowerCase()}`;

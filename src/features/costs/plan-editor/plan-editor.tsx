@@ -18,7 +18,7 @@ import { AmountField } from '../forms/amount-field';
 import { useToday } from '../use-today';
 import { PlanActionsSection } from './plan-actions-section';
 import { createPlanFormSchema, createPlanFormValues } from './plan-form';
-import { PlanPriceSections } from './plan-price-sections';
+import { NewPriceSection, PriceHistorySection } from './plan-price-sections';
 import { PlanReminderSection } from './plan-reminder-section';
 
 const PERIOD_OPTIONS = PLAN_PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
@@ -86,7 +86,7 @@ export function PlanEditor({ data, params }: { data: PlanEditorData; params: Pla
         value={period}
         onChange={changePeriod}
       />
-      {plan && <PlanPriceSections form={form} context={context} plan={plan} />}
+      {plan && <NewPriceSection form={form} context={context} plan={plan} />}
       <Section>
         <Controller
           control={control}
@@ -131,6 +131,7 @@ export function PlanEditor({ data, params }: { data: PlanEditorData; params: Pla
           )}
         />
       </Section>
+      {plan && <PriceHistorySection form={form} context={context} plan={plan} />}
       <PlanReminderSection form={form} />
       {plan && (
         <PlanActionsSection

@@ -1,0 +1,151 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { listPayments } from '@/db/repositories/payments';
+import { findPlan, listPlans } from '@/db/repositories/plans';
+import type { PlanInput } from '@/domain/records/plan';
+
+import {
+  createCostsContext,
+  pressButton,
+  pressRadio,
+  saveEditor,
+  typeAmount,
+  waitForEditorToClose,
+} from '../../../../test/cost-screens';
+import { renderApp } from '../../../../test/render-app';
+import { seedPayment, seedPlan } from '../../../../test/seed-costs';
+import { pickDate, pressAlertButton } from '../../../../test/system-controls';
+
+async function renderNewPlan() {
+  const { context, projectServiceId } = await createCostsContext();
+  return renderApp({ context, path: `/sheets/plan?projectServiceId=${projectServiceId}` });
+}
+
+/** Opens a plan of 20.00 monthly from 2026-11-12 that has one payment. */
+async function renderSavedPlan(overrides: Partial<PlanInput> = {}) {
+  const { context, database, projectServiceId } = await createCostsContext();
+  const { id: planId } = await seedPlan(database, projectServiceId, overrides);
+  await seedPayment(database, projectServiceId, { planId });
+  return { ...(await renderApp({ context, path: `/sheets/plan?planId=${planId}` })), planId };
+}
+
+test('saves a new plan as it was entered', async () => {
+  const { database } = await renderNewPlan();
+
+  await typeAmount('1200');
+  await pressButton('Currency: USD');
+  await fireEvent.changeText(await screen.findByLabelText('Search options'), 'yen');
+  await pressRadio(/JPY/);
+  await pressRadio('Quarterly');
+  await pickDate('Starts', '2027-03-01');
+  await saveEditor();
+
+  expect(await listPlans(database)).toMatchObject([
+    { amountMinor: 1200, currency: 'JPY', period: 'quarter', startDate: '2027-03-01' },
+  ]);
+});
+
+test('names the missing amount and service on Save', async () => {
+  const { context } = await createCostsContext();
+  await renderApp({ context, path: '/sheets/plan' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter an amount.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a service.')).toBeOnTheScreen();
+});
+
+test('defaults to the currency that was used last', async () => {
+  const { context, database, projectServiceId } = await createCostsContext();
+  await seedPlan(database, projectServiceId, { currency: 'EUR' });
+
+  await renderApp({ context, path: '/sheets/plan' });
+
+  expect(await screen.findByRole('button', { name: 'Currency: EUR' })).toBeOnTheScreen();
+});
+
+test('shows the end date error when the start moves past the end', async () => {
+  await renderSavedPlan({ endDate: '2027-02-01' });
+
+  await pickDate('Starts', '2027-02-02');
+
+  expect(await screen.findByText(/^The end date .* before the start date/)).toBeOnTheScreen();
+});
+
+test('schedules the reminder of a yearly plan 30 days early by default', async () => {
+  const { dependencies } = await renderNewPlan();
+  await typeAmount('90');
+  await pressRadio('Yearly');
+
+  await fireEvent(screen.getByLabelText('Remind me before it renews'), 'valueChange', true);
+  await saveEditor();
+
+  await waitFor(() =>
+    expect(dependencies.notifications.scheduled).toMatchObject([
+      { title: 'Vercel renews in 30 days', deliverAt: new Date(2027, 11, 12, 9).getTime() },
+    ]),
+  );
+});
+
+test('stores a new price with the chosen date', async () => {
+  const { database, planId } = await renderSavedPlan();
+
+  await typeAmount('24');
+  await pickDate('New price from', '2027-04-01');
+  await saveEditor();
+
+  expect(await findPlan(database, planId)).toMatchObject({
+    amountMinor: 2000,
+    priceChanges: [{ effectiveDate: '2027-04-01', amountMinor: 2400 }],
+  });
+});
+
+test('corrects the price of every period', async () => {
+  const { database, planId } = await renderSavedPlan();
+
+  await typeAmount('24');
+  await pressRadio(/Correct every period/);
+  await saveEditor();
+
+  expect(await findPlan(database, planId)).toMatchObject({ amountMinor: 2400, priceChanges: [] });
+});
+
+test('removing a price change restores the earlier price', async () => {
+  const priceChanges = [{ effectiveDate: '2027-01-01', amountMinor: 2400 }];
+  const { database, planId } = await renderSavedPlan({ priceChanges });
+
+  await pressButton('Remove the price change of Jan 1');
+  await saveEditor();
+
+  expect(await findPlan(database, planId)).toMatchObject({ amountMinor: 2000, priceChanges: [] });
+});
+
+test('Cancel plan ends the plan today', async () => {
+  const { database, planId } = await renderSavedPlan();
+
+  await pressButton('Cancel plan');
+  await pressAlertButton('End today');
+  await waitForEditorToClose();
+
+  expect(await findPlan(database, planId)).toMatchObject({
+    startDate: '2026-11-12',
+    endDate: '2027-01-11',
+  });
+});
+
+test('Delete plan keeps its payments and says so', async () => {
+  const { database } = await renderSavedPlan();
+
+  await pressButton('Delete plan');
+  const { message } = await pressAlertButton('Delete');
+  await waitForEditorToClose();
+
+  expect(message).toContain('Its 1 payment is kept.');
+  expect(await listPayments(database)).toMatchObject([{ planId: null, amountMinor: 700 }]);
+});
+
+test('shows the not-found state for a plan that does not exist', async () => {
+  await renderApp({ path: '/sheets/plan?planId=missing' });
+
+  expect(await screen.findByText('This plan is gone')).toBeOnTheScreen();
+});

@@ -1,0 +1,35 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestContext } from './create-test-context';
+import { createTestStack } from './create-test-stack';
+
+/** Creates a device that has the project "Acme" with the service Vercel. */
+export async function createCostsContext() {
+  const context = await createTestContext();
+  return { context, database: context.database, ...(await createTestStack(context.database)) };
+}
+
+export async function pressButton(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressRadio(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function typeAmount(text: string) {
+  await fireEvent.changeText(await screen.findByLabelText('Amount'), text);
+}
+
+export async function waitForEditorToClose() {
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
+}
+
+export async function saveEditor() {
+  await pressButton('Save');
+  await waitForEditorToClose();
+}
+
+export function findTotal(amountText: string) {
+  return screen.findByLabelText(`Total: ${amountText}`);
+}
