@@ -5,7 +5,7 @@ import type {
   DeviceAuthentication,
 } from '@/platform/authentication/authentication';
 
-export type PromptResult = AuthenticationResult | 'no-passcode';
+type PromptResult = AuthenticationResult | 'no-passcode';
 
 /**
  * A focused gate prompts only in `locked`. An unsuccessful prompt becomes the status, so the gate
