@@ -83,6 +83,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Loads the MCP SDK on first use. Jest cannot run import(), and Metro evaluates require lazily.
+    files: ['src/mcp/create-router.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['*.config.js', 'dev/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
