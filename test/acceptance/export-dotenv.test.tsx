@@ -14,7 +14,7 @@ test('acceptance 11: exporting production writes sorted, correctly quoted lines'
   await renderApp({ context, path: `/projects/${projectId}` });
 
   await pressButton('Export .env');
-  await fireEvent.press(await screen.findByRole('radio', { name: /^production/ }));
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Production/ }));
   await pressButton('Export production');
   await fireEvent.press(await screen.findByRole('radio', { name: /^Standard/ }));
   await pressButton('Export production');

@@ -1,6 +1,8 @@
 import type { Variable } from '../records/variable';
 
 /** True for a variable whose value is, or was, in a credential. */
-export function isLinkedVariable(variable: Variable): boolean {
+export function isLinkedVariable(
+  variable: Pick<Variable, 'credentialId' | 'hasMissingCredential'>,
+): boolean {
   return variable.credentialId !== null || variable.hasMissingCredential;
 }

@@ -11,3 +11,10 @@ export function getEnvironmentAppearance(name: string): EnvironmentAppearance {
   if (/^(dev|local)/i.test(name)) return { icon: 'laptop', iconColor: 'blue' };
   return { icon: 'layers', iconColor: 'indigo' };
 }
+
+/** Capitalizes a conventional name for use as a title. Any other, such as "qa-eu", stays as typed. */
+export function getEnvironmentTitle(name: string): string {
+  return /^(production|staging|development)$/.test(name)
+    ? name.charAt(0).toUpperCase() + name.slice(1)
+    : name;
+}

@@ -15,7 +15,7 @@ async function renderProject() {
 test('a project shows how many keys an environment lacks', async () => {
   await renderProject();
 
-  expect(await screen.findByRole('button', { name: /^staging.*2 missing/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Staging.*2 missing/ })).toBeOnTheScreen();
 });
 
 test('a project gets a new environment', async () => {

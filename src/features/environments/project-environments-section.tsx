@@ -21,7 +21,7 @@ import {
   type BadgeProps,
 } from '@/ui';
 
-import { getEnvironmentAppearance } from './environment-appearance';
+import { getEnvironmentAppearance, getEnvironmentTitle } from './environment-appearance';
 import { NamePrompt } from './name-prompt';
 import { ReorderEnvironmentsSheet } from './reorder-environments-sheet';
 
@@ -34,7 +34,7 @@ function EnvironmentRow({ environment }: { environment: EnvironmentSummary }) {
   const { id, name, variableCount } = environment;
   return (
     <Row
-      title={name}
+      title={getEnvironmentTitle(name)}
       subtitle={variableCount === 0 ? 'No variables' : formatCount(variableCount, 'variable')}
       {...getEnvironmentAppearance(name)}
       badge={getBadge(environment)}

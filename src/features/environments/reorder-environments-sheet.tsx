@@ -2,7 +2,7 @@ import { reorderEnvironments } from '@/db/repositories/environments';
 import { useDatabase } from '@/db/database-context';
 import { IconButton, ModalSheet, playSelectionHaptic, Row, Section, useSave } from '@/ui';
 
-import { getEnvironmentAppearance } from './environment-appearance';
+import { getEnvironmentAppearance, getEnvironmentTitle } from './environment-appearance';
 import { moveId } from './move-id';
 
 interface ReorderEnvironmentsSheetProps {
@@ -30,7 +30,7 @@ export function ReorderEnvironmentsSheet({ environments, onClose }: ReorderEnvir
         {environments.map(({ id, name }, index) => (
           <Row
             key={id}
-            title={name}
+            title={getEnvironmentTitle(name)}
             {...getEnvironmentAppearance(name)}
             trailing={
               <>

@@ -24,7 +24,7 @@ import {
   type ListSection,
 } from '@/ui';
 
-import { getEnvironmentAppearance } from '../environment-appearance';
+import { getEnvironmentAppearance, getEnvironmentTitle } from '../environment-appearance';
 import { NamePrompt } from '../name-prompt';
 import { openVariableEditor, VariableRow } from '../variable-row';
 import { ConflictsSheet } from './conflicts-sheet';
@@ -102,7 +102,7 @@ function EnvironmentList(props: { detail: EnvironmentDetail; highlightedVariable
     <>
       <Hero
         leading={<IconTile icon={icon} color={iconColor} size={sizes.heroLogo} />}
-        title={environment.name}
+        title={getEnvironmentTitle(environment.name)}
         subtitle={`${project.name} · ${formatCount(variables.length, 'variable')}`}
       />
       {conflictingKeys.length > 0 && (
@@ -126,7 +126,7 @@ function EnvironmentList(props: { detail: EnvironmentDetail; highlightedVariable
   return (
     <>
       <ListScreen
-        title={environment.name}
+        title={getEnvironmentTitle(environment.name)}
         titleStyle="hidden"
         actions={[
           { label: 'Add variable', icon: 'add', onPress: actions.addVariable },

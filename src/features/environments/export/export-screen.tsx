@@ -10,7 +10,7 @@ import {
 } from '@/operations/variables/load-environments';
 import { Banner, Button, EmptyState, QueryScreen, Row, Section, SelectRow, Sheet } from '@/ui';
 
-import { getEnvironmentAppearance } from '../environment-appearance';
+import { getEnvironmentAppearance, getEnvironmentTitle } from '../environment-appearance';
 import { ExportProblems } from './export-problems';
 import { FilePreview } from './file-preview';
 import { TARGET_LABELS } from './target-labels';
@@ -79,7 +79,7 @@ function ExportSheet(props: ExportScreenProps & { environments: EnvironmentConte
         {environments.map(({ id, name, variables }) => (
           <Row
             key={id}
-            title={name}
+            title={getEnvironmentTitle(name)}
             subtitle={describeContents(variables)}
             {...getEnvironmentAppearance(name)}
             selectionRole="radio"
