@@ -13,7 +13,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export async function setSwitch(name: string, value: boolean): Promise<void> {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  // Testing Library does not give Android's native switch a role.
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 /** Opens Settings on a device whose server would listen on a free loopback port. */
