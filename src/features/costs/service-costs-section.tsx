@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useQuery } from '@/db/use-query';
 import { getLaterDate } from '@/domain/dates/calendar-date';
 import type { Plan } from '@/domain/records/plan';
-import { hasEndedBefore, isPlanActive } from '@/domain/spend/occurrences';
+import { hasEndedBefore } from '@/domain/spend/occurrences';
 import { getPlanAmount } from '@/domain/spend/plan-prices';
 import { loadServiceCosts, type ServiceCosts } from '@/operations/costs/load-service-costs';
 import { QueryView, Row, Section, Text } from '@/ui';
@@ -80,12 +80,7 @@ function PlansSection({ projectServiceId, costs, today }: SectionProps) {
 function PaymentsSection({ projectServiceId, costs: { plans, payments }, today }: SectionProps) {
   const router = useRouter();
   const { formatAmount, formatDay } = useCostFormatters(today);
-
-  function logPayment() {
-    const activePlans = plans.filter((plan) => isPlanActive(plan, today));
-    const planId = activePlans.length === 1 ? activePlans[0]?.id : undefined;
-    router.push(getPaymentEditorRoute({ projectServiceId, planId }));
-  }
+  const logPayment = () => router.push(getPaymentEditorRoute({ projectServiceId }));
 
   function showAllCharges() {
     const dates = [

@@ -83,13 +83,24 @@ test('offers to link a payment without a plan to the only active plan', async ()
   const { context, database, projectServiceId } = await createCostsContext();
   await seedPlan(database, projectServiceId);
   await renderApp({ context, path: `/sheets/payment?projectServiceId=${projectServiceId}` });
-  await pressRadio('Payment');
+  await pressButton('Plan: Vercel Pro');
+  await pressRadio('No plan');
 
   await pressButton('Link to Pro');
 
   expect(
     await screen.findByText('Replaces the $20.00 estimate of Dec 12, 2026.'),
   ).toBeOnTheScreen();
+});
+
+test('warns that a payment adds to the estimates until one of several plans is chosen', async () => {
+  const { context, database, projectServiceId } = await createCostsContext();
+  await seedPlan(database, projectServiceId);
+  await seedPlan(database, projectServiceId, { name: 'Analytics' });
+
+  await renderApp({ context, path: `/sheets/payment?projectServiceId=${projectServiceId}` });
+
+  expect(await screen.findByText(/^Without a plan, this payment adds/)).toBeOnTheScreen();
 });
 
 test('saves without a plan when the plan is deleted while the editor is open', async () => {

@@ -20,6 +20,7 @@ import {
   createNewPaymentValues,
   createPaymentFormSchema,
   createSavedPaymentValues,
+  findInitialPlan,
   formatPlanAmountInput,
 } from './payment-form';
 import { PlanField } from './plan-field';
@@ -40,7 +41,7 @@ export function PaymentEditor({
   const today = useToday();
 
   const newPaymentDefaults = {
-    plan: plans.find(({ id }) => id === params.planId),
+    plan: findInitialPlan(plans, params, today),
     projectServiceId: params.projectServiceId ?? '',
     currency: usedCurrencies[0] ?? deviceCurrency,
     paidOn: params.paidOn ?? today,

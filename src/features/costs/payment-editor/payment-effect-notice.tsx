@@ -4,13 +4,12 @@ import { listPayments } from '@/db/repositories/payments';
 import { useQuery } from '@/db/use-query';
 import type { Plan } from '@/domain/records/plan';
 import { matchPayment, type PaymentMatch } from '@/domain/spend/match-payment';
-import { isPlanActive } from '@/domain/spend/occurrences';
 import type { PaymentEditorData } from '@/operations/costs/load-editor-data';
 import { Banner } from '@/ui';
 
 import { getPlanName } from '../cost-labels';
 import { useCostFormatters } from '../use-cost-formatters';
-import type { PaymentForm } from './payment-form';
+import { listActivePlans, type PaymentForm } from './payment-form';
 
 interface PaymentEffectNoticeProps {
   form: PaymentForm;
@@ -44,10 +43,7 @@ export function PaymentEffectNotice({ form, data, today, onLinkPlan }: PaymentEf
     );
   }
 
-  const [firstPlan, secondPlan] = data.plans.filter(
-    (candidate) =>
-      candidate.projectServiceId === projectServiceId && isPlanActive(candidate, paidOn),
-  );
+  const [firstPlan, secondPlan] = listActivePlans(data.plans, projectServiceId, paidOn);
   if (kind !== 'payment' || !firstPlan) return null;
   return (
     <Banner

@@ -5,8 +5,10 @@ import { isCalendarDate } from '@/domain/dates/calendar-date';
 import { formatAmountInput } from '@/domain/money/format-money';
 import { paymentSchema, type Payment, type PaymentKind } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
+import { isPlanActive } from '@/domain/spend/occurrences';
 import { getPlanAmount } from '@/domain/spend/plan-prices';
 
+import type { PaymentEditorParams } from '../cost-routes';
 import { parseAmountValues, parseCostForm, type AmountValues } from '../forms/parse-cost-form';
 
 export interface PaymentFormValues extends AmountValues {
@@ -28,6 +30,23 @@ interface NewPaymentDefaults {
   today: string;
 }
 
+export function listActivePlans(plans: readonly Plan[], projectServiceId: string, date: string) {
+  return plans.filter(
+    (plan) => plan.projectServiceId === projectServiceId && isPlanActive(plan, date),
+  );
+}
+
+/** Returns the requested plan, or else the only active plan of the requested service. */
+export function findInitialPlan(
+  plans: readonly Plan[],
+  { planId, projectServiceId = '' }: PaymentEditorParams,
+  today: string,
+): Plan | undefined {
+  if (planId !== undefined) return plans.find(({ id }) => id === planId);
+  const activePlans = listActivePlans(plans, projectServiceId, today);
+  return activePlans.length === 1 ? activePlans[0] : undefined;
+}
+
 export function formatPlanAmountInput(plan: Plan, date: string, locale: string): string {
   return formatAmountInput(getPlanAmount(plan, date), plan.currency, locale);
 }
@@ -44,7 +63,7 @@ export function createNewPaymentValues(
     amountText: plan ? formatPlanAmountInput(plan, paidOn, locale) : '',
     currency: (plan ?? defaults).currency,
     paidOn,
-    kind: plan ? 'payment' : 'purchase',
+    kind: plan || defaults.projectServiceId ? 'payment' : 'purchase',
     note: '',
   };
 }
