@@ -26,16 +26,17 @@ const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
 export function createDatabase(driver: SqlDriver, context: WriteContext): Database {
   const enqueue = createSerialQueue();
   const changes = createEmitter<ReadonlySet<TableName>>();
-  let isCompactionQueued = false;
+  let isCompactionRequested = false;
 
   function requestCompaction(): void {
-    if (isCompactionQueued) return;
-    isCompactionQueued = true;
-    enqueue(() => {
-      isCompactionQueued = false;
-      return driver.execute('vacuum');
-      // A full disk fails the rebuild, but not the save that is already committed.
-    }).catch(() => undefined);
+    isCompactionRequested = true;
+  }
+
+  async function compactIfRequested(): Promise<void> {
+    if (!isCompactionRequested) return;
+    isCompactionRequested = false;
+    // A full disk fails the rebuild, but not the committed save. The next commit tries again.
+    await driver.execute('vacuum').catch(requestCompaction);
   }
 
   /** Gives `action` the connection. The caller must be the queue's running task. */
@@ -81,6 +82,8 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
       }
     });
     if (changedTables.size > 0) changes.emit(changedTables);
+    // Queued behind the reads that the change has just started, so screens update first.
+    if (isCompactionRequested) void enqueue(compactIfRequested);
     return result;
   }
 

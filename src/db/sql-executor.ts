@@ -21,7 +21,7 @@ export interface SqlExecutor extends WriteContext {
    */
   transaction<Result>(action: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
   /**
-   * Rebuilds the file once the current transaction ends. `secure_delete` misses the copy of a row
+   * Rebuilds the file after the next commit. `secure_delete` misses the copy of a row
    * that SQLite can leave in a page's unused space when it rebalances the table.
    */
   requestCompaction(): void;

@@ -4,7 +4,7 @@ import type { AppDependencies } from '@/platform/app-dependencies';
 
 import { ApiError, type Problem } from './api-error';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface Authorization {
   token: string;

@@ -10,7 +10,7 @@ import { findSyncState } from '@/db/repositories/sync-state';
 import type { SqlExecutor } from '@/db/sql-executor';
 import type { RecordType } from '@/domain/records/record-types';
 
-export interface Rejection {
+interface Rejection {
   id: string;
   type: RecordType;
   /** Null for a tombstone and for a record that has no name. */

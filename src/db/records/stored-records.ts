@@ -1,11 +1,10 @@
 // Rows exactly as stored, tombstones included. Nothing here validates or applies the free tier.
-import { and, ne, sql, type SQL } from 'drizzle-orm';
+import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { RecordVersion, VersionedRecord } from '@/domain/records/versioned-record';
 import type { RecordType } from '@/domain/records/record-types';
 
-import { variables } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 import { buildDataExpressions, buildJsonObject, isAnyOf, queryJsonArray } from './json-sql';
 import { listDataColumns, RECORD_TABLES } from './record-tables';
@@ -48,9 +47,7 @@ export async function writeStoredRecords<Type extends RecordType>(
   { isPending }: { isPending: boolean },
 ): Promise<void> {
   if (records.length === 0) return;
-  if (type === 'variable' && (await deletesPlainValue(executor, records))) {
-    executor.requestCompaction();
-  }
+  if (await deletesLiveRow(executor, type, records)) executor.requestCompaction();
   const expressions = {
     id: "value ->> 'id'",
     updatedAt: "value ->> 'updatedAt'",
@@ -74,12 +71,20 @@ export async function writeStoredRecords<Type extends RecordType>(
     on conflict ("id") do update set ${sql.raw(assignments.join(', '))}`);
 }
 
-/** A plain value can be a secret, above all one that is deleted because it was just encrypted. */
-async function deletesPlainValue(executor: SqlExecutor, records: readonly VersionedRecord[]) {
+async function deletesLiveRow(
+  executor: SqlExecutor,
+  type: RecordType,
+  records: readonly VersionedRecord[],
+) {
   const deletedIds = records.filter(({ data }) => data === null).map(({ id }) => id);
   if (deletedIds.length === 0) return false;
-  const where = and(isAnyOf(variables.id, deletedIds), ne(variables.value, ''));
-  return (await executor.orm.$count(variables, where)) > 0;
+  const table = RECORD_TABLES[type];
+  return (
+    (await executor.orm.$count(
+      table,
+      and(isAnyOf(table.id, deletedIds), isNull(table.deletedAt)),
+    )) > 0
+  );
 }
 
 function getBlankLiteral(column: SQLiteColumn): string {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createOptionalTextSchema, createReferenceSchema, type RecordMetadata } from './fields';
 
-export const connectionLabelSchema = createOptionalTextSchema(80);
+const connectionLabelSchema = createOptionalTextSchema(80);
 
 export const connectionSchema = z
   .object({

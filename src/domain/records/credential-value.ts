@@ -5,7 +5,7 @@ import { idSchema, instantSchema, type RecordMetadata } from './fields';
 const base64Schema = z.string().regex(/^[A-Za-z0-9+/]*={0,2}$/);
 
 /** AES-256-GCM output in base64, with the ID of the key that produced it. */
-export const encryptedValueSchema = z.object({
+const encryptedValueSchema = z.object({
   keyId: z.string().min(1).max(64),
   cipherText: base64Schema.max(360_000, 'This value is too long.'),
   iv: base64Schema.min(1).max(64),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createNameSchema, createReferenceSchema, type RecordMetadata } from './fields';
 
-export const envGroupInputSchema = z.object({
+const envGroupInputSchema = z.object({
   environmentId: createReferenceSchema('Choose an environment.'),
   name: createNameSchema(),
 });

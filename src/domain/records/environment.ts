@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createNameSchema, createReferenceSchema, type RecordMetadata } from './fields';
 
-export const environmentInputSchema = z.object({
+const environmentInputSchema = z.object({
   projectId: createReferenceSchema('Choose a project.'),
   name: createNameSchema(),
 });

@@ -23,7 +23,7 @@ export const linkUrlSchema = createTextSchema(MAX_URL_LENGTH)
       .max(MAX_URL_LENGTH, 'This address is too long.'),
   );
 
-export const projectLinkSchema = z.object({ label: createTextSchema(80), url: linkUrlSchema });
+const projectLinkSchema = z.object({ label: createTextSchema(80), url: linkUrlSchema });
 
 export const projectInputSchema = z.object({
   name: createNameSchema(),
