@@ -12,7 +12,7 @@ export function PreviewHeader({ title, titleStyle = 'inline', actions = [] }: He
   const canGoBack = useNavigationState((state) => state.routes[0]?.key !== routeKey);
   return (
     <ContentColumn style={styles.header}>
-      <View style={styles.bar}>
+      <View role="banner" style={styles.bar}>
         <View style={styles.start}>
           {canGoBack && (
             <IconButton label="Back" icon="chevronLeft" isRaised onPress={closeScreen} />

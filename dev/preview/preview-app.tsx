@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import { useOperationContext } from '@/operations/operation-context';
 import { AppRoot } from '@/root/app-root';
@@ -8,15 +8,22 @@ import { previewControls } from '../controls/preview-controls';
 import { PreviewStylesheet } from '../controls/preview-stylesheet';
 import { DevMenu } from '../menu/dev-menu';
 import { loadSampleData } from '../sample-data/load-sample-data';
+import { installFontScale } from './font-scale';
 import { createPreviewDependencies } from './preview-dependencies';
 import { readPreviewSettings } from './preview-settings';
+import { injectReadFault } from './read-fault';
 import { StandInOutcomes } from './stand-in-outcomes';
 
 const settings = readPreviewSettings();
 const dependencies = createPreviewDependencies(settings);
+window.setPreviewFontScale = installFontScale();
 
 function PreviewHandlePublisher() {
   const context = useOperationContext();
+  // A layout effect runs before the effects that start the screens' queries.
+  useLayoutEffect(() => {
+    if (settings.readFault) injectReadFault(context.database, settings.readFault);
+  }, [context]);
   useEffect(() => {
     window.preview = {
       context,

@@ -13,5 +13,7 @@ export interface PreviewHandle {
 declare global {
   interface Window {
     preview: PreviewHandle;
+    /** Separate from `preview`, which is missing while the database cannot be opened. */
+    setPreviewFontScale(fontScale: number): void;
   }
 }

@@ -1,3 +1,5 @@
+import type { ReadFault } from './read-fault';
+
 /** What a Playwright test stores in localStorage before the preview starts. */
 export interface PreviewSettings {
   apiBaseUrl: string;
@@ -5,6 +7,8 @@ export interface PreviewSettings {
   isDevMenuHidden: boolean;
   /** Makes opening the database fail, to show the start-up error. */
   isDatabaseBroken: boolean;
+  /** Holds every screen in its loading or its error state. */
+  readFault?: ReadFault;
 }
 
 export const PREVIEW_SETTINGS_KEY = 'previewSettings';

@@ -3,12 +3,13 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import type {} from '../../dev/preview/preview-handle';
 import { PREVIEW_SETTINGS_KEY, type PreviewSettings } from '../../dev/preview/preview-settings';
+import { applyVariant, DEFAULT_VARIANT, listRequestedVariants } from './screenshot-variants';
 
 export { expect };
 
 const START_INSTANT = Date.UTC(2027, 0, 11, 12);
 const FIRST_BUNDLE_TIMEOUT_MS = 240_000;
-const TRANSITION_MS = 500;
+const TRANSITION_MS = 400;
 
 /** Playwright's `test`, which also fails on any console error or uncaught exception. */
 export const test = baseTest.extend({
@@ -68,13 +69,27 @@ export async function navigateTo(page: Page, path: string): Promise<void> {
   await page.evaluate((target) => window.preview.navigate(target), path);
 }
 
-/** Writes screenshots/<scheme>/<name>.png and fails on a serious accessibility violation. */
+/**
+ * Writes screenshots/<variant>/<name>.png for each requested variant, and fails on a serious
+ * accessibility violation.
+ */
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(TRANSITION_MS);
   const directory = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
-  await page.screenshot({ path: `${directory}/${test.info().project.name}/${name}.png` });
+  const variants = listRequestedVariants();
+  for (const variant of variants) {
+    await applyVariant(page, variant);
+    await page.screenshot({ path: `${directory}/${variant.name}/${name}.png` });
+    if (variant.name === 'dark') await checkAccessibility(page, name, ['color-contrast']);
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+  if (variants.includes(DEFAULT_VARIANT)) await checkAccessibility(page, name);
+}
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
+async function checkAccessibility(page: Page, name: string, ruleIds?: string[]): Promise<void> {
+  // The legacy mode opens no second page, which only cross-origin frames need.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await (ruleIds ? axe.withRules(ruleIds) : axe).analyze();
   const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
