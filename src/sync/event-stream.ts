@@ -8,7 +8,11 @@ import type { EventSocket, SyncApi } from './sync-api';
  * every connect, so a change made during a gap is not missed. A close is reported too, because a run
  * then finds out whether the session has ended or the server is unreachable.
  */
-export function openEventStream(api: SyncApi, token: string, onEvent: () => void): Unsubscribe {
+export function openEventStream(
+  api: Pick<SyncApi, 'openEventSocket'>,
+  token: string,
+  onEvent: () => void,
+): Unsubscribe {
   let socket: EventSocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -20,7 +24,9 @@ export function openEventStream(api: SyncApi, token: string, onEvent: () => void
     socket.addEventListener('message', () => {
       hasReceivedMessage = true;
       failureCount = 0;
-      if (!isStopped) onEvent();
+      // Android ignores `close` on a socket that is still connecting.
+      if (isStopped) socket.close();
+      else onEvent();
     });
     socket.addEventListener('close', () => {
       if (isStopped) return;

@@ -1,4 +1,4 @@
-import { formatDecimalAmount, formatMoney, formatTotals } from './format-money';
+import { formatDecimalAmount, formatMoney, formatTotals, getCurrencySymbol } from './format-money';
 
 test.each([
   [1200, 'JPY', 'en-US', '¥1,200'],
@@ -19,4 +19,8 @@ test.each([
 
 test('formats one total per currency', () => {
   expect(formatTotals({ USD: 2000, EUR: 499 }, 'en-US')).toBe('€4.99 + $20.00');
+});
+
+test('leaves the digit out of a currency symbol in a locale with its own digits', () => {
+  expect(getCurrencySymbol('EUR', 'bn-BD')).toBe('€');
 });

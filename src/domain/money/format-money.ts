@@ -20,7 +20,6 @@ const getWholeCurrencyFormat = memoize(
       currencyDisplay,
       minimumFractionDigits: 0,
       maximumFractionDigits: 0,
-      numberingSystem: 'latn',
     }),
 );
 
@@ -30,7 +29,11 @@ export function getCurrencySymbol(
   locale: string,
   display: 'symbol' | 'narrowSymbol' = 'symbol',
 ): string {
-  return getWholeCurrencyFormat(currency, locale, display).format(0).replace(/\d/, '').trim();
+  // Hermes on iOS ignores `numberingSystem`, so the zero can be a digit of any script.
+  return getWholeCurrencyFormat(currency, locale, display)
+    .format(0)
+    .replace(/\p{Nd}/u, '')
+    .trim();
 }
 
 export const getDecimalSeparator = memoize((locale: string) =>

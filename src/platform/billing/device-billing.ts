@@ -1,23 +1,12 @@
-import { requireNativeModule } from 'expo';
-
+import { getStoreBillingModule } from '../../../modules/store-billing';
 import type { AppPresence } from '../app-state/app-presence';
-import type { Billing, Entitlement, PurchaseResult } from './billing';
+import type { Billing, Entitlement } from './billing';
 
 /** The non-consumable product, under the same ID in App Store Connect and the Play Console. */
 const PRO_PRODUCT_ID = 'stacktally.pro';
 
-/** Implemented in modules/store-billing. */
-interface StoreBillingModule {
-  getLocalizedPrice(productId: string): Promise<string>;
-  isOwned(productId: string): Promise<boolean>;
-  purchase(productId: string): Promise<PurchaseResult>;
-  /** iOS only: Play has no separate restore step. */
-  refreshPurchases?(): Promise<void>;
-  addListener(event: 'onPurchasesChanged', listener: () => void): { remove(): void };
-}
-
 export function createDeviceBilling(appPresence: AppPresence): Billing {
-  const store = requireNativeModule<StoreBillingModule>('StoreBilling');
+  const store = getStoreBillingModule();
 
   async function getEntitlement(): Promise<Entitlement> {
     return (await store.isOwned(PRO_PRODUCT_ID)) ? 'pro' : 'free';

@@ -2,7 +2,6 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { PermissionsAndroid, Platform } from 'react-native';
 
 import { FakeAppState } from '../../../dev/fakes/fake-app-state';
-import { wifiInterface } from '../../../modules/wifi-interface';
 import { FakeClock } from '../../../test/fakes/fake-clock';
 import { createAppPresence } from '../app-state/app-presence';
 import { createDeviceNetwork } from './device-network';
@@ -11,8 +10,9 @@ jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
 }));
+const mockWifiInterface = { listAddresses: jest.fn() };
 jest.mock('../../../modules/wifi-interface', () => ({
-  wifiInterface: { listAddresses: jest.fn() },
+  getWifiInterfaceModule: () => mockWifiInterface,
 }));
 
 function createNetwork() {
@@ -36,7 +36,7 @@ test.each([
   [['192.0.0.4'], null],
   [[], null],
 ])('selects from the Wi-Fi addresses %j the address %s', async (addresses, expected) => {
-  jest.mocked(wifiInterface.listAddresses).mockResolvedValue(addresses);
+  mockWifiInterface.listAddresses.mockResolvedValue(addresses);
   expect(await createNetwork().network.getWifiAddress()).toBe(expected);
 });
 

@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { PermissionsAndroid, Platform } from 'react-native';
 
-import { wifiInterface } from '../../../modules/wifi-interface';
+import { getWifiInterfaceModule } from '../../../modules/wifi-interface';
 import type { AppPresence } from '../app-state/app-presence';
 import type { Network } from './network';
 
@@ -22,7 +22,7 @@ export function createDeviceNetwork(appPresence: AppPresence): Network {
     },
 
     async getWifiAddress() {
-      const addresses = await wifiInterface.listAddresses();
+      const addresses = await getWifiInterfaceModule().listAddresses();
       return addresses.find(isReachableAddress) ?? null;
     },
 

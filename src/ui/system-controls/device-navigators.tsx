@@ -32,6 +32,8 @@ export function DeviceRootStack() {
     >
       <Stack.Screen name={TABS_ROUTE_NAME} options={{ headerShown: false }} />
       <Stack.Screen name="index" options={{ headerShown: false, animation: 'none' }} />
+      {/* Since iOS 26, a swipe from any point goes back, which would compete with panning. */}
+      <Stack.Screen name="map/[projectId]" options={{ fullScreenGestureEnabled: false }} />
     </Stack>
   );
 }
