@@ -1,4 +1,5 @@
 import { listCredentials } from '@/db/repositories/credentials';
+import { createEnvGroup, deleteEnvGroup } from '@/db/repositories/env-groups';
 import {
   deleteProject,
   insertProject,
@@ -259,6 +260,22 @@ describe('sync protocol', () => {
         expect(await countQuarantinedRecords(deviceB.database)).toBe(1);
       },
     );
+
+    test('a child whose move is quarantined is not deleted with its previous parent', async () => {
+      const { account, deviceA, deviceB, environmentId, envGroupId } = await createSharedStack();
+      const { id } = await createVariable(deviceA.database, { envGroupId, key: 'PORT' });
+      await syncInOrder(deviceA, deviceB);
+      const group = await createEnvGroup(deviceA.database, { environmentId, name: 'moved' });
+      await updateVariable(deviceA.database, id, { envGroupId: group.id });
+      await deleteEnvGroup(deviceA.database, envGroupId);
+      await syncInOrder(deviceA);
+      account.entries.get(id).record.data.color = 'red';
+      deviceB.dependencies.clock.advance(MINUTE_MS);
+
+      await syncInOrder(deviceB);
+
+      expect(account.entries.get(id).record.deleted).toBe(false);
+    });
 
     test('a record that an earlier app version quarantined is applied', async () => {
       const { deviceA, deviceB } = await createDevicePair();

@@ -106,6 +106,17 @@ describe('triggers', () => {
     expect(connection.openSockets.size).toBe(1);
   });
 
+  test('a network change replaces the socket, which may be half-open', async () => {
+    const { connection, dependencies } = await startEngineOnDeviceA();
+    const [previousSocket] = connection.openSockets;
+
+    dependencies.network.setState({ isOnline: true });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(connection.openSockets.has(previousSocket)).toBe(false);
+    expect(connection.openSockets.size).toBe(1);
+  });
+
   test('returning to the app pulls', async () => {
     const { deviceB, database, dependencies } = await startEngineOnDeviceA();
     dependencies.appState.setStatus('background');

@@ -84,6 +84,12 @@ export function createSyncEngine(context: SyncContext) {
     else disconnect();
   }
 
+  /** A socket on the previous network can stay open and receive nothing. The run opens a new one. */
+  function handleNetworkChange(): void {
+    disconnect();
+    requestSync();
+  }
+
   /** Aborts the current run, applies `change`, and starts over. */
   async function reconfigure(change: () => Promise<void>): Promise<void> {
     disconnect();
@@ -99,7 +105,7 @@ export function createSyncEngine(context: SyncContext) {
     isStarted = true;
     const subscriptions = [
       dependencies.appPresence.subscribe(handlePresence),
-      dependencies.network.subscribe(requestSync),
+      dependencies.network.subscribe(handleNetworkChange),
       watchQueue(context, { isActive, onQueuedChange: handleQueuedChange }),
     ];
     requestSync();

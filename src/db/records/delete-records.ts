@@ -7,6 +7,7 @@ import {
 } from '@/domain/records/parent-references';
 import { RECORD_TYPES, type RecordType } from '@/domain/records/record-types';
 
+import { quarantinedRecords } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 import { isAnyOf, queryJsonArray } from './json-sql';
 import { countRecords } from './read-records';
@@ -31,13 +32,19 @@ export function deleteRecords(executor: SqlExecutor, type: RecordType, ids: read
   });
 }
 
-/** Tombstones live records whose required parent is a tombstone. A missing parent may still arrive. */
+/**
+ * Tombstones live records whose required parent is a tombstone. A missing parent may still arrive,
+ * and a record's quarantined version may have another parent.
+ */
 export function deleteOrphanedRecords(executor: SqlExecutor): Promise<void> {
   return executor.transaction(async (transaction) => {
     for (const type of RECORD_TYPES) {
       const conditions = listRequiredParents(type).map(({ field, parentType }) =>
-        sql.raw(
-          `${quoteColumn(type, field)} in (select "id" from ${quoteTable(parentType)} where "deletedAt" is not null)`,
+        and(
+          sql.raw(
+            `${quoteColumn(type, field)} in (select "id" from ${quoteTable(parentType)} where "deletedAt" is not null)`,
+          ),
+          sql`${RECORD_TABLES[type].id} not in (select "id" from ${quarantinedRecords})`,
         ),
       );
       await writeTombstones(

@@ -16,6 +16,12 @@ test.each([
   'HASH_SALT',
   'BASIC_AUTH',
   'VITE_OPENAI_API_KEY',
+  'SSHPASS',
+  'REDISPWD',
+  'DEPLOY_PSW',
+  'VPN_PSK',
+  'API_TOKENS',
+  'PUBLIC_BUCKET_SECRET_ACCESS_KEY',
 ])('treats the key %s as secret whatever its value', (key) => {
   expect(isLikelySecret({ key, value: '1234' })).toBe(true);
 });
@@ -25,6 +31,9 @@ test.each([
   ['a URL with a password and no user', 'redis://:hunter2@cache.example.com'],
   ['a URL with a token parameter', 'https://example.com/feed?token=abc'],
   ['a Go MySQL address', 'app:hunter2@tcp(db:3306)/app'],
+  ['a proxy address with no scheme', 'app:hunter2@proxy.example.com:3128'],
+  ['an Oracle JDBC address', 'jdbc:oracle:thin:app/hunter2@db:1521/app'],
+  ['a Basic authorization header', 'Basic YXBwOnB3'],
   ['a connection string', 'Server=db;User Id=app;Password=hunter2;'],
   ['JSON with a password', '{"user":"app","password":"hunter2"}'],
   ['a PEM block', '-----BEGIN EXAMPLE BLOCK-----\nAA==\n-----END EXAMPLE BLOCK-----'],
@@ -48,6 +57,24 @@ test.each(['hex', 'base64', 'base64url'] as const)(
 );
 
 test.each([
+  [
+    'printable ASCII',
+    32,
+    String.fromCharCode(...Array.from({ length: 94 }, (_, index) => 33 + index)),
+  ],
+  ["Django's alphabet", 50, 'abcdefghijklmnopqrstuvwxyz0123456789!@#$%^&*(-_=+)'],
+])('detects at least 99 in 100 generated passwords in %s', (_description, length, alphabet) => {
+  const values = Array.from({ length: 1000 }, (_, index) => {
+    const bytes = createHash('sha512').update(String(index)).digest().subarray(0, length);
+    return Array.from(bytes, (byte) => alphabet[byte % alphabet.length]).join('');
+  });
+
+  const detectedValues = values.filter((value) => isLikelySecret({ key: 'SETTING', value }));
+
+  expect(detectedValues.length).toBeGreaterThanOrEqual(990);
+});
+
+test.each([
   ['PORT', '3000'],
   ['NODE_ENV', 'production'],
   ['NEXT_PUBLIC_SUPABASE_ANON_KEY', 'eyJhbGciOiJIUzI1NiIsInR5cCI6IkpXVCJ9.e30.c2lnbmF0dXJl'],
@@ -62,6 +89,17 @@ test.each([
   ['KEYBOARD_LAYOUT', 'us'],
   ['AUTHOR', 'Billing team'],
   ['BYPASS_CACHE', '1'],
+  ['PUBLIC_STRIPE_KEY', 'pk_test_example'],
+  ['MAX_OUTPUT_TOKENS', '4096'],
+  ['PLAN_NAME', 'Basic plan'],
+  ['GIT_REMOTE', 'ssh://git@example.com/app.git'],
+  ['VAPID_SUBJECT', 'mailto:billing@example.com'],
+  ['API_URL', 'https://api.example.com/v1/items?page=1&limit=50&sort=name#top'],
+  ['CALLBACK_URL', '${APP_URL}/api/${API_VERSION}/callback'],
+  ['LOG_FORMAT', '%(asctime)s|%(levelname)s|%(message)s'],
+  ['CORS_ORIGINS', 'https://*.example.com,http://localhost:3000'],
+  ['FEATURES', '{"billing":true,"exports":false,"seats":25}'],
+  ['NODE_OPTIONS', '--max-old-space-size=4096'],
   ['MAIL_FROM', 'Invoicely <billing@example.com>'],
 ])('treats %s=%s as plain', (key, value) => {
   expect(isLikelySecret({ key, value })).toBe(false);

@@ -1,4 +1,4 @@
-import { listPayments } from '@/db/repositories/payments';
+import { deletePayment, listPayments } from '@/db/repositories/payments';
 import { listPlans } from '@/db/repositories/plans';
 import { listProjectServices } from '@/db/repositories/project-services';
 
@@ -125,6 +125,26 @@ test('log_cost refuses a used key for a different amount', async () => {
   await expect(
     callTool('log_cost', { ...USAGE, amount: '6', idempotencyKey: 'INV-1' }),
   ).rejects.toThrow('Use a new key');
+});
+
+test('log_cost refuses the key of a payment for a plan', async () => {
+  const { callTool } = await createToolContext();
+  await callTool('log_cost', { ...USAGE, idempotencyKey: 'INV-1' });
+  await expect(callTool('log_cost', { ...PLAN, idempotencyKey: 'INV-1' })).rejects.toThrow(
+    'Use a new key',
+  );
+});
+
+test('a plan does not reuse the ID of a deleted payment that had its key', async () => {
+  const { callTool, database } = await createToolContext();
+  await callTool('log_cost', { ...USAGE, idempotencyKey: 'INV-1' });
+  const [payment] = await listPayments(database);
+  await deletePayment(database, payment.id);
+
+  await callTool('log_cost', { ...PLAN, idempotencyKey: 'INV-1' });
+
+  const [plan] = await listPlans(database);
+  expect(plan.id).not.toBe(payment.id);
 });
 
 test('get_spend_summary keeps currencies apart and lists renewals', async () => {

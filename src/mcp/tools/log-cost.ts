@@ -31,9 +31,17 @@ interface NewCost extends Money {
 }
 
 /** A retry finds its record by this version 8 UUID, also on another device that has synced. */
-async function deriveCostId(cryptography: Cryptography, projectServiceId: string, key: string) {
-  const hash = await hashText(cryptography, `${projectServiceId}/${key}`);
+async function deriveUuid(cryptography: Cryptography, name: string) {
+  const hash = await hashText(cryptography, name);
   return hash.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+/** The two IDs differ, because the sync server refuses a batch that holds one ID twice. */
+async function deriveCostIds(cryptography: Cryptography, projectServiceId: string, key: string) {
+  return {
+    planId: await deriveUuid(cryptography, `plan/${projectServiceId}/${key}`),
+    paymentId: await deriveUuid(cryptography, `payment/${projectServiceId}/${key}`),
+  };
 }
 
 function describeCost(record: Plan | Payment): z.input<typeof costSchema> {
@@ -111,18 +119,17 @@ export const logCostTool = defineTool({
     database.transaction(async (transaction) => {
       const project = await resolveProject(transaction, input.project);
       const service = await findOrAttachService(transaction, project.id, input.service);
-      const id = input.idempotencyKey
-        ? await deriveCostId(cryptography, service.id, input.idempotencyKey)
-        : cryptography.createUuid();
+      const key = input.idempotencyKey ?? cryptography.createUuid();
+      const { planId, paymentId } = await deriveCostIds(cryptography, service.id, key);
       const cost = {
-        id,
+        id: input.kind === 'plan' ? planId : paymentId,
         projectServiceId: service.id,
         amountMinor: input.amountMinor,
         currency: input.currency,
       };
 
       const loggedRecord =
-        (await findPayment(transaction, id)) ?? (await findPlan(transaction, id));
+        (await findPayment(transaction, paymentId)) ?? (await findPlan(transaction, planId));
       if (loggedRecord) assertSameCost(loggedRecord, input);
       return {
         project: project.name,
