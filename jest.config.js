@@ -38,7 +38,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
- testPathIgnorePatterns: ['/node_modules/', '/src/platform/.*/device-[^/]*$'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/platform/.*/device-[^/]*$'],
       transformIgnorePatterns: [`/node_modules/(?!(expo/virtual|${ES_MODULE_PACKAGES.join('|')}))`],
     },
     createPhoneProject('ios'),
