@@ -1,8 +1,8 @@
 // The server's file storage can be down while its database works, so a logo never fails a run.
-import { hex } from '@scure/base';
 
 import { deletePendingLogo, listPendingLogos } from '@/db/repositories/pending-logos';
 import { listProjects } from '@/db/repositories/projects';
+import { hashBytes } from '@/platform/cryptography/hash';
 
 import { ApiError, hasStatus } from './api-error';
 import { commitUnlessAborted, throwIfAborted, type AuthorizedRun } from './sync-run';
@@ -51,7 +51,7 @@ async function downloadLogo(run: AuthorizedRun, logoUri: string): Promise<boolea
   const { cryptography, fileStore } = run.dependencies;
   const sha256 = getLogoHash(logoUri);
   const bytes = await run.api.downloadFile(run, sha256);
-  if (hex.encode(await cryptography.digestSha256(bytes)) !== sha256) return false;
+  if ((await hashBytes(cryptography, bytes)) !== sha256) return false;
   throwIfAborted(run);
   await fileStore.writeFile(logoUri, bytes);
   return true;

@@ -5,12 +5,12 @@ import type { Payment } from '@/domain/records/payment';
 import { getReplacementRange } from '@/domain/spend/spend-ranges';
 
 import { queryJsonArray } from '../records/json-sql';
-import { isVisible, listRecords, matchIfDefined, matchParent } from '../records/read-records';
-import type { PlanFilter } from '../repositories/plans';
-import { payments, plans, projectServices } from '../schema';
+import { isVisible, listRecords } from '../records/read-records';
+import { matchProjectService, type ProjectServiceFilter } from '../repositories/project-services';
+import { payments, plans } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 
-interface SpendPaymentFilter extends PlanFilter {
+interface SpendPaymentFilter extends ProjectServiceFilter {
   /** Every payment dated in this range is listed. */
   range: DateRange;
   /** So is each payment that can replace an estimate dated in one of these ranges. */
@@ -20,7 +20,7 @@ interface SpendPaymentFilter extends PlanFilter {
 /** Lists only the payments that a total depends on, so older history costs no time. */
 export function listSpendPayments(
   executor: SqlExecutor,
-  { range, estimateRanges, projectId, projectServiceId }: SpendPaymentFilter,
+  { range, estimateRanges, ...filter }: SpendPaymentFilter,
 ): Promise<Payment[]> {
   const isDatedIn = ({ start, end }: DateRange) => between(payments.paidOn, start, end);
   const replacementConditions = estimateRanges.map((estimateRange) =>
@@ -30,13 +30,11 @@ export function listSpendPayments(
       isDatedIn(getReplacementRange(estimateRange)),
     ),
   );
-  const isInProject = matchIfDefined(projectServices.projectId, projectId);
   return listRecords(executor, 'payment', {
     where: and(
       // Without the subquery, SQLite searches by service and visits every payment ever logged.
       sql`rowid in (select rowid from ${payments} where ${or(isDatedIn(range), ...replacementConditions)})`,
-      matchIfDefined(payments.projectServiceId, projectServiceId),
-      matchParent(payments.projectServiceId, 'projectService', isInProject),
+      matchProjectService(payments.projectServiceId, filter),
     ),
   });
 }

@@ -1,3 +1,5 @@
+import { countBy } from '@/domain/count-by';
+
 import { isAnyOf } from '../records/json-sql';
 import { listRecords } from '../records/read-records';
 import { variables } from '../schema';
@@ -8,11 +10,8 @@ export async function countVariablesByCredential(
   executor: SqlExecutor,
   credentialIds: readonly string[],
 ): Promise<Map<string | null, number>> {
-  const counts = new Map<string | null, number>();
-  if (credentialIds.length === 0) return counts;
+  if (credentialIds.length === 0) return new Map();
   const where = isAnyOf(variables.credentialId, credentialIds);
-  for (const { credentialId } of await listRecords(executor, 'variable', { where })) {
-    counts.set(credentialId, (counts.get(credentialId) ?? 0) + 1);
-  }
-  return counts;
+  const linkedVariables = await listRecords(executor, 'variable', { where });
+  return countBy(linkedVariables, ({ credentialId }) => credentialId);
 }

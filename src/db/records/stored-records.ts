@@ -2,6 +2,7 @@
 import { and, isNull, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { indexById } from '@/domain/index-by-id';
 import type { RecordVersion, VersionedRecord } from '@/domain/records/versioned-record';
 import type { RecordType } from '@/domain/records/record-types';
 
@@ -29,14 +30,14 @@ export async function readStoredVersions(
   executor: SqlExecutor,
   type: RecordType,
   ids: readonly string[],
-): Promise<Map<string, RecordVersion>> {
+): Promise<Map<string | null, RecordVersion>> {
   const table = RECORD_TABLES[type];
   const version = sql.raw(buildJsonObject(VERSION_FIELDS));
   const versions = await queryJsonArray<RecordVersion>(
     executor,
     sql`select json_group_array(${version}) from ${table} where ${isAnyOf(table.id, ids)}`,
   );
-  return new Map(versions.map((storedVersion) => [storedVersion.id, storedVersion]));
+  return indexById(versions);
 }
 
 /** Inserts or replaces rows in one statement. A tombstone's content columns are left blank. */

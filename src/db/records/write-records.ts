@@ -1,4 +1,6 @@
 import { DuplicateError, NotFoundError, parseInput } from '@/domain/errors';
+import { indexById } from '@/domain/index-by-id';
+import { pickChangedFields, omitUndefined } from '@/domain/records/changed-fields';
 import { idSchema } from '@/domain/records/fields';
 import { PARENT_REFERENCES } from '@/domain/records/parent-references';
 import {
@@ -111,7 +113,7 @@ export function updateRecords<Type extends RecordType>(
     const edits = updates.map(({ id, changes }) => {
       const previous = requireRecord(type, visibleRecords.get(id));
       const data = parseRecordData(type, { ...previous, ...omitUndefined(changes) });
-      return { id, previous, data, changedFields: pickChangedFields(previous, data) };
+      return { id, previous, data, changedFields: pickChangedFields<Fields>(previous, data) };
     });
     const changedEdits = edits.filter(({ changedFields }) => Object.keys(changedFields).length > 0);
     await assertParentsExist(
@@ -144,22 +146,6 @@ export async function updateRecord<Type extends RecordType>(
 
 function parseRecordData<Type extends RecordType>(type: Type, input: unknown): RecordData<Type> {
   return parseInput(RECORD_SCHEMAS[type], input) as RecordData<Type>;
-}
-
-function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
-export function omitUndefined(fields: Fields): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
-}
-
-function pickChangedFields(previous: Fields, next: Fields): Fields {
-  return Object.fromEntries(
-    Object.entries(next).filter(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(previous[field]),
-    ),
-  );
 }
 
 async function assertIdsAreUnused(transaction: SqlExecutor, type: RecordType, ids: string[]) {

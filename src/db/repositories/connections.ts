@@ -6,15 +6,19 @@ import type { Connection, ConnectionInput } from '@/domain/records/connection';
 import { deleteRecords } from '../records/delete-records';
 import { countRecords, findRecord, listRecords, matchParent } from '../records/read-records';
 import { createRecord, updateRecord } from '../records/write-records';
-import { connections } from '../schema';
+import { connections, instances } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
-import { matchInstances } from './instances';
+import { matchEnvironment } from './environments';
 
 export function listConnections(
   executor: SqlExecutor,
   { projectId }: { projectId?: string } = {},
 ): Promise<Connection[]> {
-  const where = matchParent(connections.fromInstanceId, 'instance', matchInstances({ projectId }));
+  const where = matchParent(
+    connections.fromInstanceId,
+    'instance',
+    matchEnvironment(instances.environmentId, { projectId }),
+  );
   return listRecords(executor, 'connection', { where });
 }
 

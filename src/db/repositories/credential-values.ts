@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import { ValidationError } from '@/domain/errors';
-import type { CredentialValue, EncryptedValue } from '@/domain/records/credential-value';
+import type { CredentialValue, EncryptedCredentialValue } from '@/domain/records/credential-value';
 import { getNextTimestamp } from '@/domain/records/versioned-record';
 
 import { deleteRecords } from '../records/delete-records';
@@ -10,8 +10,6 @@ import { listRecordIds, listRecords } from '../records/read-records';
 import { createRecords } from '../records/write-records';
 import { credentialValues } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
-
-export type NewCredentialValue = EncryptedValue & { credentialId: string };
 
 /** Lists every copy of every version, newest first. Without `credentialIds`, of all credentials. */
 export function listCredentialValues(
@@ -27,7 +25,7 @@ export function listCredentialValues(
 /** Adds each value as its credential's current version. */
 export function addCredentialValues(
   executor: SqlExecutor,
-  values: readonly NewCredentialValue[],
+  values: readonly EncryptedCredentialValue[],
 ): Promise<CredentialValue[]> {
   return executor.transaction(async (transaction) => {
     const credentialIds = values.map(({ credentialId }) => credentialId);

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { listBuiltInServices, type CatalogService } from '@/domain/catalog/catalog';
 import { ValidationError } from '@/domain/errors';
 import type { CustomService, CustomServiceInput } from '@/domain/records/catalog-service';
 
@@ -12,6 +13,11 @@ import type { SqlExecutor } from '../sql-executor';
 export function listCustomServices(executor: SqlExecutor): Promise<CustomService[]> {
   const orderBy = sql`${catalogServices.name} collate nocase`;
   return listRecords(executor, 'catalogService', { orderBy });
+}
+
+/** Lists the custom services, followed by the built-in ones. */
+export async function listCatalogServices(executor: SqlExecutor): Promise<CatalogService[]> {
+  return [...(await listCustomServices(executor)), ...listBuiltInServices()];
 }
 
 export function createCustomService(

@@ -1,33 +1,24 @@
-import { and, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { EnvGroup, EnvGroupInput } from '@/domain/records/env-group';
 
 import { deleteRecords } from '../records/delete-records';
-import { findRecord, listRecords, matchIfDefined, matchParent } from '../records/read-records';
+import { findRecord, listRecords } from '../records/read-records';
 import { createRecord, updateRecord, updateRecords } from '../records/write-records';
-import { envGroups, environments } from '../schema';
+import { envGroups } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
+import { matchEnvironment, type EnvironmentFilter } from './environments';
 import { assertUniqueName, isSameName } from './unique-name';
-
-export interface EnvGroupFilter {
-  environmentId?: string;
-  projectId?: string;
-}
-
-export function matchEnvGroups({ environmentId, projectId }: EnvGroupFilter): SQL | undefined {
-  const isInProject = matchIfDefined(environments.projectId, projectId);
-  return and(
-    matchIfDefined(envGroups.environmentId, environmentId),
-    matchParent(envGroups.environmentId, 'environment', isInProject),
-  );
-}
 
 export function listEnvGroups(
   executor: SqlExecutor,
-  filter: EnvGroupFilter = {},
+  filter: EnvironmentFilter = {},
 ): Promise<EnvGroup[]> {
   const orderBy = sql`${envGroups.order}, ${envGroups.name} collate nocase, ${envGroups.id}`;
-  return listRecords(executor, 'envGroup', { where: matchEnvGroups(filter), orderBy });
+  return listRecords(executor, 'envGroup', {
+    where: matchEnvironment(envGroups.environmentId, filter),
+    orderBy,
+  });
 }
 
 export function findEnvGroup(executor: SqlExecutor, id: string): Promise<EnvGroup | null> {

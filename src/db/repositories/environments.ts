@@ -1,13 +1,28 @@
-import { sql } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Environment, EnvironmentInput } from '@/domain/records/environment';
 
 import { deleteRecords } from '../records/delete-records';
-import { findRecord, listRecords, matchIfDefined } from '../records/read-records';
+import { findRecord, listRecords, matchIfDefined, matchParent } from '../records/read-records';
 import { createRecord, updateRecord, updateRecords } from '../records/write-records';
 import { environments } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 import { assertUniqueName } from './unique-name';
+
+export interface EnvironmentFilter {
+  environmentId?: string;
+  projectId?: string;
+}
+
+/** Matches the rows whose `column` references an environment that `filter` selects. */
+export function matchEnvironment(column: SQLiteColumn, filter: EnvironmentFilter): SQL | undefined {
+  const isInProject = matchIfDefined(environments.projectId, filter.projectId);
+  return and(
+    matchIfDefined(column, filter.environmentId),
+    matchParent(column, 'environment', isInProject),
+  );
+}
 
 export function listEnvironments(
   executor: SqlExecutor,

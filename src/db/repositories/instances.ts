@@ -1,31 +1,19 @@
-import { and, type SQL } from 'drizzle-orm';
-
 import type { Instance, InstanceInput } from '@/domain/records/instance';
 
 import { deleteRecords } from '../records/delete-records';
-import { findRecord, listRecords, matchIfDefined, matchParent } from '../records/read-records';
+import { findRecord, listRecords } from '../records/read-records';
 import { createRecord, createRecords, updateRecord } from '../records/write-records';
-import { environments, instances } from '../schema';
+import { instances } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
-
-export interface InstanceFilter {
-  environmentId?: string;
-  projectId?: string;
-}
-
-export function matchInstances({ environmentId, projectId }: InstanceFilter): SQL | undefined {
-  const isInProject = matchIfDefined(environments.projectId, projectId);
-  return and(
-    matchIfDefined(instances.environmentId, environmentId),
-    matchParent(instances.environmentId, 'environment', isInProject),
-  );
-}
+import { matchEnvironment, type EnvironmentFilter } from './environments';
 
 export function listInstances(
   executor: SqlExecutor,
-  filter: InstanceFilter = {},
+  filter: EnvironmentFilter = {},
 ): Promise<Instance[]> {
-  return listRecords(executor, 'instance', { where: matchInstances(filter) });
+  return listRecords(executor, 'instance', {
+    where: matchEnvironment(instances.environmentId, filter),
+  });
 }
 
 export function findInstance(executor: SqlExecutor, id: string): Promise<Instance | null> {

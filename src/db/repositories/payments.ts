@@ -1,23 +1,18 @@
 import { and, gte, lte, sql } from 'drizzle-orm';
 
 import { ValidationError } from '@/domain/errors';
+import { indexById } from '@/domain/index-by-id';
 import type { Payment, PaymentInput } from '@/domain/records/payment';
 
 import { deleteRecords } from '../records/delete-records';
 import { isAnyOf } from '../records/json-sql';
-import {
-  findRecord,
-  listRecords,
-  matchIfDefined,
-  matchParent,
-  requireRecord,
-} from '../records/read-records';
+import { findRecord, listRecords, matchIfDefined, requireRecord } from '../records/read-records';
 import { createRecords, updateRecord, type WithOptionalId } from '../records/write-records';
-import { payments, plans, projectServices } from '../schema';
+import { payments, plans } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
-import type { PlanFilter } from './plans';
+import { matchProjectService, type ProjectServiceFilter } from './project-services';
 
-export interface PaymentFilter extends PlanFilter {
+export interface PaymentFilter extends ProjectServiceFilter {
   planId?: string;
   /** Inclusive bounds of `paidOn`. */
   startDate?: string;
@@ -29,12 +24,10 @@ export function listPayments(
   executor: SqlExecutor,
   filter: PaymentFilter = {},
 ): Promise<Payment[]> {
-  const isInProject = matchIfDefined(projectServices.projectId, filter.projectId);
   return listRecords(executor, 'payment', {
     where: and(
       matchIfDefined(payments.planId, filter.planId),
-      matchIfDefined(payments.projectServiceId, filter.projectServiceId),
-      matchParent(payments.projectServiceId, 'projectService', isInProject),
+      matchProjectService(payments.projectServiceId, filter),
       filter.startDate === undefined ? undefined : gte(payments.paidOn, filter.startDate),
       filter.endDate === undefined ? undefined : lte(payments.paidOn, filter.endDate),
     ),
@@ -89,9 +82,9 @@ async function assertPaymentsMatchPlans(transaction: SqlExecutor, records: Payme
   const planIds = [...new Set(records.flatMap(({ planId }) => planId ?? []))];
   if (planIds.length === 0) return;
   const linkedPlans = await listRecords(transaction, 'plan', { where: isAnyOf(plans.id, planIds) });
-  const plansById = new Map(linkedPlans.map((plan) => [plan.id, plan]));
+  const plansById = indexById(linkedPlans);
   for (const { planId, projectServiceId, currency } of records) {
-    const plan = planId === null ? undefined : plansById.get(planId);
+    const plan = plansById.get(planId);
     if (plan && plan.projectServiceId !== projectServiceId) {
       throw new ValidationError('planId', 'This plan belongs to another service.');
     }

@@ -1,37 +1,26 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Plan, PlanInput } from '@/domain/records/plan';
 
 import { deleteRecords } from '../records/delete-records';
-import {
-  findRecord,
-  listRecordIds,
-  listRecords,
-  matchIfDefined,
-  matchParent,
-} from '../records/read-records';
+import { findRecord, listRecordIds, listRecords } from '../records/read-records';
 import {
   createRecord,
   updateRecord,
   updateRecords,
   type WithOptionalId,
 } from '../records/write-records';
-import { payments, plans, projectServices } from '../schema';
+import { payments, plans } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
-
-export interface PlanFilter {
-  projectId?: string;
-  projectServiceId?: string;
-}
+import { matchProjectService, type ProjectServiceFilter } from './project-services';
 
 /** Sorted by start date. */
-export function listPlans(executor: SqlExecutor, filter: PlanFilter = {}): Promise<Plan[]> {
-  const isInProject = matchIfDefined(projectServices.projectId, filter.projectId);
+export function listPlans(
+  executor: SqlExecutor,
+  filter: ProjectServiceFilter = {},
+): Promise<Plan[]> {
   return listRecords(executor, 'plan', {
-    where: and(
-      matchIfDefined(plans.projectServiceId, filter.projectServiceId),
-      matchParent(plans.projectServiceId, 'projectService', isInProject),
-    ),
+    where: matchProjectService(plans.projectServiceId, filter),
     orderBy: sql`${plans.startDate}`,
   });
 }

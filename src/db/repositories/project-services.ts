@@ -1,15 +1,34 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { findBuiltInService, type CatalogService } from '@/domain/catalog/catalog';
 import { NotFoundError } from '@/domain/errors';
+import { indexById } from '@/domain/index-by-id';
 import type { ProjectService } from '@/domain/records/project-service';
 
 import { deleteRecords } from '../records/delete-records';
-import { listRecords, matchIfDefined, requireRecord } from '../records/read-records';
+import { listRecords, matchIfDefined, matchParent, requireRecord } from '../records/read-records';
 import { createRecords, updateRecord } from '../records/write-records';
 import { projectServices } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 import { listCustomServices } from './custom-services';
+
+export interface ProjectServiceFilter {
+  projectId?: string;
+  projectServiceId?: string;
+}
+
+/** Matches the rows whose `column` references a project service that `filter` selects. */
+export function matchProjectService(
+  column: SQLiteColumn,
+  filter: ProjectServiceFilter,
+): SQL | undefined {
+  const isInProject = matchIfDefined(projectServices.projectId, filter.projectId);
+  return and(
+    matchIfDefined(column, filter.projectServiceId),
+    matchParent(column, 'projectService', isInProject),
+  );
+}
 
 /** Lists services in the order in which they were attached. */
 export function listProjectServices(
@@ -85,7 +104,7 @@ async function queryProjectServices(executor: SqlExecutor, where: SQL | undefine
 
 async function loadCatalogLookup(executor: SqlExecutor) {
   const customServices = await listCustomServices(executor);
-  const customServicesById = new Map(customServices.map((service) => [service.id, service]));
+  const customServicesById = indexById(customServices);
   return (id: string): CatalogService | undefined =>
     findBuiltInService(id) ?? customServicesById.get(id);
 }

@@ -1,7 +1,7 @@
 import { parseInput } from '@/domain/errors';
+import { omitUndefined } from '@/domain/records/changed-fields';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/records/settings';
 
-import { omitUndefined } from '../records/write-records';
 import { settings } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 

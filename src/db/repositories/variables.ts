@@ -15,11 +15,11 @@ import {
 } from '../records/read-records';
 import { quoteColumn } from '../records/record-tables';
 import { createRecords, updateRecords, type RecordUpdate } from '../records/write-records';
-import { variables } from '../schema';
+import { envGroups, variables } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
-import { matchEnvGroups, type EnvGroupFilter } from './env-groups';
+import { matchEnvironment, type EnvironmentFilter } from './environments';
 
-export interface VariableFilter extends EnvGroupFilter {
+export interface VariableFilter extends EnvironmentFilter {
   credentialId?: string;
   envGroupId?: string;
   projectServiceId?: string;
@@ -43,7 +43,11 @@ export function listVariables(
       matchIfDefined(variables.credentialId, filter.credentialId),
       matchIfDefined(variables.envGroupId, filter.envGroupId),
       matchIfDefined(variables.projectServiceId, filter.projectServiceId),
-      matchParent(variables.envGroupId, 'envGroup', matchEnvGroups(filter)),
+      matchParent(
+        variables.envGroupId,
+        'envGroup',
+        matchEnvironment(envGroups.environmentId, filter),
+      ),
     ),
   );
 }

@@ -1,3 +1,4 @@
+import { countBy } from '../count-by';
 import { groupBy } from '../group-by';
 import type { MapConnection, MapInstance } from './architecture-map';
 
@@ -10,10 +11,7 @@ export function orderInstances(
   connections: readonly MapConnection[],
 ): MapInstance[] {
   const targetsById = groupTargetsBySource(instances, connections);
-  const sourceCounts = new Map<MapInstance, number>();
-  for (const target of [...targetsById.values()].flat()) {
-    sourceCounts.set(target, (sourceCounts.get(target) ?? 0) + 1);
-  }
+  const sourceCounts = countBy([...targetsById.values()].flat(), (target) => target);
 
   const orderedInstances = new Set<MapInstance>();
   function visitInstance(instance: MapInstance): void {

@@ -1,3 +1,4 @@
+import { indexById } from '../index-by-id';
 import catalogEntries from './catalog.json';
 
 export const SERVICE_CATEGORIES = [
@@ -45,7 +46,7 @@ const BUILT_IN_SERVICES: readonly CatalogService[] = catalogEntries.map((entry) 
   isCustom: false,
 }));
 
-const BUILT_IN_SERVICES_BY_ID = new Map(BUILT_IN_SERVICES.map((service) => [service.id, service]));
+const BUILT_IN_SERVICES_BY_ID = indexById(BUILT_IN_SERVICES);
 
 /** Returns the bundled services in alphabetical order of name. */
 export function listBuiltInServices(): readonly CatalogService[] {

@@ -1,3 +1,5 @@
+import { compareStrings } from '../compare-strings';
+import { countBy } from '../count-by';
 import type { Credential } from '../records/credential';
 import { normalizeText } from '../search/normalize-text';
 
@@ -23,14 +25,14 @@ export function createCredentialFilter<Item extends Searchable>(credentials: rea
 
 /** Lists each tag once, the most used first. */
 export function listTags(credentials: readonly Searchable[]): string[] {
-  const useCounts = new Map<string, number>();
-  for (const { tags } of credentials) {
-    for (const tag of tags) useCounts.set(tag, (useCounts.get(tag) ?? 0) + 1);
-  }
+  const useCounts = countBy(
+    credentials.flatMap(({ tags }) => tags),
+    (tag) => tag,
+  );
   return [...useCounts]
     .sort(
       ([firstTag, firstCount], [secondTag, secondCount]) =>
-        secondCount - firstCount || (firstTag < secondTag ? -1 : 1),
+        secondCount - firstCount || compareStrings(firstTag, secondTag),
     )
     .map(([tag]) => tag);
 }

@@ -1,6 +1,6 @@
 import { variableKeySchema, variableValueSchema } from '../records/variable';
 import { convertToVariableKey } from '../variables/convert-key';
-import { isLikelySecret } from '../variables/detect-secret';
+import { hasSecretValue } from '../variables/detect-secret';
 import { groupByKey } from '../variables/group-by-key';
 import type { ParsedDotenv, ParsedEntry } from './parse-dotenv';
 
@@ -92,7 +92,7 @@ export function planImport(
     }
     usedKeys.add(key);
     const replacesSecret = saved[0]?.isEncrypted ?? false;
-    const isSecret = replacesSecret || (value !== '' && isLikelySecret({ key, value }));
+    const isSecret = replacesSecret || hasSecretValue({ key, value });
     const status = getStatus(value, saved[0]);
     const savedPlainValue = replacesSecret ? null : (saved[0]?.value ?? null);
     plan.entries.push({

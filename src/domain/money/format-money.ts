@@ -52,10 +52,10 @@ export function formatWholeMoney(amountMinor: number, currency: string, locale: 
 }
 
 /** Returns "€4.99 + $20.00", or an empty string when there are no totals. */
-export function formatTotals(totals: TotalsByCurrency, locale: string): string {
+export function formatTotals(totals: TotalsByCurrency, locale: string, separator = ' + '): string {
   return listTotals(totals)
     .map(({ amountMinor, currency }) => formatMoney(amountMinor, currency, locale))
-    .join(' + ');
+    .join(separator);
 }
 
 /** Returns the exact amount with a decimal point and no grouping, such as "1234.50". */

@@ -12,35 +12,37 @@ const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
 
 /** Reads an amount as people type it: "20", "7,49", "1,234.56", "1 234,56", "$20.00". */
 export function parseAmount(text: string, currency: string, locale: string): ParsedAmount {
-  const amountText = removeCurrencySymbol(normalizeText(text), currency, locale);
-  if (amountText === '') return reject('Enter an amount.');
-  if (/^[-−–(]/.test(amountText)) return reject('The amount can’t be negative.');
-  if (/[$€£¥₹₩]|[A-Z]{3}/.test(amountText)) return reject(`Enter a number in ${currency}.`);
+  const amountText = removeCurrencySymbol(normalizeAmountText(text), currency, locale);
+  if (amountText === '') return createRejection('Enter an amount.');
+  if (/^[-−–(]/.test(amountText)) return createRejection('The amount can’t be negative.');
+  if (/[$€£¥₹₩]|[A-Z]{3}/.test(amountText))
+    return createRejection(`Enter a number in ${currency}.`);
 
   const { integer, fraction } = splitAtDecimalSeparator(amountText, locale);
   if (!INTEGER_PATTERN.test(integer) || !/^\d*$/.test(fraction) || integer + fraction === '') {
-    return reject(`Enter a number, like 19${getDecimalSeparator(locale)}99.`);
+    return createRejection(`Enter a number, like 19${getDecimalSeparator(locale)}99.`);
   }
 
   const exponent = getCurrencyExponent(currency);
   // Trailing zeros are accepted as far as a receipt prints them: 1200.00 JPY, 1.250 KWD.
   const isPadded = fraction.length <= Math.max(exponent, MAX_DECIMAL_COUNT);
   const decimals = isPadded ? fraction.replace(/0+$/, '') : fraction;
-  if (exponent === 0 && decimals !== '') return reject(`${currency} amounts have no decimals.`);
-  if (decimals.length > MAX_DECIMAL_COUNT) return reject('Use at most 2 decimals.');
+  if (exponent === 0 && decimals !== '')
+    return createRejection(`${currency} amounts have no decimals.`);
+  if (decimals.length > MAX_DECIMAL_COUNT) return createRejection('Use at most 2 decimals.');
 
   const amountMinor = Number(integer.replace(/\D/g, '') + decimals.padEnd(exponent, '0'));
   return amountMinor > MAX_AMOUNT_MINOR
-    ? reject('That amount is too large.')
+    ? createRejection('That amount is too large.')
     : { ok: true, amountMinor };
 }
 
-function reject(reason: string): ParsedAmount {
+function createRejection(reason: string): ParsedAmount {
   return { ok: false, reason };
 }
 
 /** Converts full-width forms, no-break spaces and other scripts' digits to ASCII. */
-function normalizeText(text: string): string {
+function normalizeAmountText(text: string): string {
   return Array.from(text.normalize('NFKC'), normalizeCharacter).join('').trim().toUpperCase();
 }
 
@@ -62,7 +64,7 @@ function listCurrencySymbols(currency: string, locale: string): string[] {
     getCurrencySymbol(currency, 'en-US'),
     getCurrencySymbol(currency, 'en-US', 'narrowSymbol'),
   ]
-    .map(normalizeText)
+    .map(normalizeAmountText)
     .sort((first, second) => second.length - first.length);
 }
 

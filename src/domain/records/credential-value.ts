@@ -19,4 +19,5 @@ export const credentialValueSchema = encryptedValueSchema.extend({
 });
 
 export type EncryptedValue = z.output<typeof encryptedValueSchema>;
+export type EncryptedCredentialValue = EncryptedValue & { credentialId: string };
 export type CredentialValue = z.output<typeof credentialValueSchema> & RecordMetadata;

@@ -65,6 +65,11 @@ export const reminderDaysSchema = z
   .min(0, REMINDER_DAYS_MESSAGE)
   .max(365, REMINDER_DAYS_MESSAGE);
 
+/** Returns NaN, which `reminderDaysSchema` rejects, for text that is not a whole number. */
+export function parseReminderDays(text: string): number {
+  return /^\d+$/.test(text.trim()) ? Number(text) : NaN;
+}
+
 /** Blank and repeated tags are dropped. */
 export const tagsSchema = z
   .array(createTextSchema(40))

@@ -1,3 +1,4 @@
+import { compareStrings } from '../compare-strings';
 import { getMatchRank, MATCH_RANKS } from './match-rank';
 import { normalizeText } from './normalize-text';
 import { SEARCH_KINDS, type SearchEntry, type SearchKind } from './search-entry';
@@ -15,7 +16,7 @@ export function createSearchIndex(entries: readonly SearchEntry[]): SearchIndex 
     indexedEntries: entries
       .filter((entry) => entry.kind === kind)
       .map((entry) => ({ entry, normalizedName: normalizeText(entry.name) }))
-      .sort(compareByName),
+      .sort((first, second) => compareStrings(first.normalizedName, second.normalizedName)),
   }));
 }
 
@@ -45,9 +46,4 @@ function groupByRank(indexedEntries: IndexedEntry[], normalizedQuery: string): S
     if (rank !== null) entriesByRank[rank]?.push(entry);
   }
   return entriesByRank;
-}
-
-function compareByName(first: IndexedEntry, second: IndexedEntry): number {
-  if (first.normalizedName === second.normalizedName) return 0;
-  return first.normalizedName < second.normalizedName ? -1 : 1;
 }

@@ -1,10 +1,11 @@
 import { SERVICE_CATEGORY_LABELS, type CatalogService } from '../catalog/catalog';
 import { getMonth, type DateRange } from '../dates/calendar-date';
+import type { Plan } from '../records/plan';
 import type { Project } from '../records/project';
 import {
   createEmptyGroup,
   groupByCurrency,
-  groupByKey,
+  groupChargesBy,
   groupByMonth,
   type ChargeGroup,
 } from './group-charges';
@@ -60,6 +61,11 @@ export function getBreakdownLabel(
   return dimension === 'service' ? service.name : SERVICE_CATEGORY_LABELS[service.category];
 }
 
+/** Returns "Vercel Pro", or "Vercel" without a plan or for a plan without a name. */
+export function getChargeTitle(source: ChargeSource | undefined, plan: Plan | undefined): string {
+  return `${source?.service.name ?? ''} ${plan?.name ?? ''}`.trim();
+}
+
 /** `input.charges` are dated inside `input.range`, oldest first. */
 export function buildCostReport(input: CostReportInput): CostReport {
   const { charges, sources, range, dimension, month, preferredCurrency } = input;
@@ -73,7 +79,7 @@ export function buildCostReport(input: CostReportInput): CostReport {
     totals: month === null ? rangeTotals : sumEachCurrency(selectedCharges, rangeTotals),
     currency,
     months: groupByMonth(charges.filter(hasCurrency), range),
-    breakdown: groupByKey(selectedCharges.filter(hasCurrency), ({ projectServiceId }) =>
+    breakdown: groupChargesBy(selectedCharges.filter(hasCurrency), ({ projectServiceId }) =>
       getBreakdownKey(sources.get(projectServiceId), dimension),
     ),
     charges: selectedCharges.reverse(),

@@ -1,3 +1,4 @@
+import { countBy } from '../count-by';
 import { getMonth, listMonths, type DateRange } from '../dates/calendar-date';
 import type { Charge } from './spend-types';
 
@@ -27,10 +28,9 @@ function sumByKey(charges: readonly Charge[], getKey: (charge: Charge) => string
 
 /** Returns one group per currency, keyed by its code, the most frequent currency first. */
 export function groupByCurrency(charges: readonly Charge[]): ChargeGroup[] {
-  const chargeCounts: Record<string, number> = {};
-  for (const { currency } of charges) chargeCounts[currency] = (chargeCounts[currency] ?? 0) + 1;
+  const chargeCounts = countBy(charges, ({ currency }) => currency);
   return [...sumByKey(charges, ({ currency }) => currency).values()].sort(
-    (first, second) => (chargeCounts[second.key] ?? 0) - (chargeCounts[first.key] ?? 0),
+    (first, second) => (chargeCounts.get(second.key) ?? 0) - (chargeCounts.get(first.key) ?? 0),
   );
 }
 
@@ -41,7 +41,7 @@ export function groupByMonth(charges: readonly Charge[], range: DateRange): Char
 }
 
 /** Returns one group per key, the largest first. `charges` share a currency. */
-export function groupByKey(
+export function groupChargesBy(
   charges: readonly Charge[],
   getKey: (charge: Charge) => string,
 ): ChargeGroup[] {

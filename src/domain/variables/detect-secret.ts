@@ -68,3 +68,8 @@ export function isLikelySecret({ key, value }: DotenvEntry): boolean {
     isGeneratedPassword(value)
   );
 }
+
+/** Like `isLikelySecret`, but false for an empty value, which has nothing to protect. */
+export function hasSecretValue(entry: DotenvEntry): boolean {
+  return entry.value !== '' && isLikelySecret(entry);
+}

@@ -1,16 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { useDatabase } from '@/db/database-context';
-import { listCustomServices } from '@/db/repositories/custom-services';
+import { listCatalogServices } from '@/db/repositories/custom-services';
 import { attachServices, listProjectServices } from '@/db/repositories/project-services';
 import { findProject } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
-import {
-  listBuiltInServices,
-  type CatalogService,
-  type ServiceCategory,
-} from '@/domain/catalog/catalog';
+import type { CatalogService, ServiceCategory } from '@/domain/catalog/catalog';
 import { createCatalogIndex, searchCatalog } from '@/domain/catalog/search-catalog';
 import {
   ChipRail,
@@ -44,7 +40,7 @@ async function loadCatalog(executor: SqlExecutor, projectId: string): Promise<Ca
   const attachedServices = await listProjectServices(executor, { projectId });
   return {
     projectId,
-    services: [...(await listCustomServices(executor)), ...listBuiltInServices()],
+    services: await listCatalogServices(executor),
     attachedIds: new Set(attachedServices.map(({ catalogServiceId }) => catalogServiceId)),
   };
 }

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@/domain/capitalize-text';
 import { getExpiryStatus } from '@/domain/credentials/expiry';
 import { formatRelativeDate } from '@/domain/dates/format-date';
 import type { Credential } from '@/domain/records/credential';
@@ -9,5 +10,5 @@ export function getExpiryBadge(credential: Credential, today: string): BadgeProp
   if (credential.expiresAt === null || status === 'valid') return undefined;
   if (status === 'expired') return { label: 'Expired', tone: 'error' };
   const relativeDate = formatRelativeDate(credential.expiresAt, today);
-  return { label: relativeDate.charAt(0).toUpperCase() + relativeDate.slice(1), tone: 'warning' };
+  return { label: capitalizeText(relativeDate), tone: 'warning' };
 }

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@/domain/capitalize-text';
 import type { IconName, TileColor } from '@/ui';
 
 interface EnvironmentAppearance {
@@ -14,7 +15,5 @@ export function getEnvironmentAppearance(name: string): EnvironmentAppearance {
 
 /** Capitalizes a conventional name for use as a title. Any other, such as "qa-eu", stays as typed. */
 export function getEnvironmentTitle(name: string): string {
-  return /^(production|staging|development)$/.test(name)
-    ? name.charAt(0).toUpperCase() + name.slice(1)
-    : name;
+  return /^(production|staging|development)$/.test(name) ? capitalizeText(name) : name;
 }

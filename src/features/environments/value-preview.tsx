@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DotenvEntry } from '@/domain/dotenv/dotenv-entry';
 import type { Variable } from '@/domain/records/variable';
-import { isLikelySecret } from '@/domain/variables/detect-secret';
+import { hasSecretValue, isLikelySecret } from '@/domain/variables/detect-secret';
 import { isLinkedVariable } from '@/domain/variables/linked-variable';
 import { sizes, spacing, SystemIcon, Text } from '@/ui';
 
@@ -13,7 +13,7 @@ type PreviewedVariable = Pick<Variable, 'key' | 'value' | 'credentialId' | 'hasM
 
 /** One line of `value`, or a mask when it looks secret. */
 export function getValueExcerpt({ key, value }: DotenvEntry): string {
-  if (value !== '' && isLikelySecret({ key, value })) return MASK;
+  if (hasSecretValue({ key, value })) return MASK;
   return value.slice(0, MAX_PREVIEW_LENGTH).replace(/\r?\n/g, ' ↵ ');
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Variable } from '@/domain/records/variable';
-import { isLikelySecret } from '@/domain/variables/detect-secret';
+import { hasSecretValue } from '@/domain/variables/detect-secret';
 import type { VariableLocator } from '@/operations/variables/load-environments';
 import { Row, type BadgeProps } from '@/ui';
 
@@ -21,7 +21,7 @@ export function openVariableEditor(locator: VariableLocator): void {
 
 function getWarning(variable: Variable, hasConflict?: boolean): BadgeProps | undefined {
   if (hasConflict) return { label: 'Conflict', tone: 'error' };
-  const isExposed = variable.value !== '' && isLikelySecret(variable);
+  const isExposed = hasSecretValue(variable);
   return isExposed ? { label: 'Not encrypted', tone: 'warning' } : undefined;
 }
 

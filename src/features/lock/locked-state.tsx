@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { useDependencies } from '@/platform/dependencies-context';
-import { EmptyState, QueryView, showErrorToast } from '@/ui';
+import { useOpenSystemSettings } from '@/features/settings/use-open-system-settings';
+import { EmptyState, QueryView } from '@/ui';
 
 import { useLockContext } from './lock-context';
 import type { LockStatus } from './lock-store';
@@ -13,12 +13,12 @@ const MESSAGES_BY_STATUS: Partial<Record<LockStatus, string>> = {
 
 /** What a screen shows while `useCredentialGate` returns false. */
 export function LockedState() {
-  const { linkOpener } = useDependencies();
+  const openSystemSettings = useOpenSystemSettings();
   const { store, settings } = useLockContext();
   const { status, unlock } = useStore(store);
   const openSettingsAction = {
     label: 'Open system settings',
-    onPress: () => void linkOpener.openSystemSettings().catch(showErrorToast),
+    onPress: openSystemSettings,
   };
   return (
     <QueryView query={settings}>

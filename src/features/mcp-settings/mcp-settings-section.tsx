@@ -4,8 +4,8 @@ import { listMcpClients } from '@/db/repositories/mcp-clients';
 import { getSettings } from '@/db/repositories/settings';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
-import { useDependencies } from '@/platform/dependencies-context';
-import { QueryView, Row, Section, showErrorToast, SkeletonRows, SwitchRow } from '@/ui';
+import { useOpenSystemSettings } from '@/features/settings/use-open-system-settings';
+import { QueryView, Row, Section, SkeletonRows, SwitchRow } from '@/ui';
 
 import { useServerStatus } from './mcp-provider';
 import { ServerStatusLine } from './server-status-line';
@@ -24,7 +24,7 @@ async function loadSection(executor: SqlExecutor) {
 
 export function McpSettingsSection() {
   const router = useRouter();
-  const { linkOpener } = useDependencies();
+  const openSystemSettings = useOpenSystemSettings();
   const query = useQuery(loadSection);
   const status = useServerStatus();
   const isOn = status.state !== 'off';
@@ -48,7 +48,7 @@ export function McpSettingsSection() {
               title="Allow in system settings"
               titleColor="accent"
               icon="settings"
-              onPress={() => linkOpener.openSystemSettings().catch(showErrorToast)}
+              onPress={openSystemSettings}
             />
           )}
           <SwitchRow

@@ -1,5 +1,5 @@
-import { useDependencies } from '@/platform/dependencies-context';
-import { EmptyState, showErrorToast, SkeletonRows } from '@/ui';
+import { useOpenSystemSettings } from '@/features/settings/use-open-system-settings';
+import { EmptyState, SkeletonRows } from '@/ui';
 
 import type { DisplayedStatus } from './mcp-provider';
 import { SERVER_PROBLEMS } from './server-problems';
@@ -10,7 +10,7 @@ export function ServerUnavailableState({
 }: {
   state: Exclude<DisplayedStatus['state'], 'running'>;
 }) {
-  const { linkOpener } = useDependencies();
+  const openSystemSettings = useOpenSystemSettings();
   const { setServerEnabled } = useAssistantSettings();
 
   if (state === 'starting') return <SkeletonRows rowCount={2} />;
@@ -28,7 +28,7 @@ export function ServerUnavailableState({
   const { icon, title, advice } = SERVER_PROBLEMS[state];
   const settingsAction = {
     label: 'Open system settings',
-    onPress: () => linkOpener.openSystemSettings().catch(showErrorToast),
+    onPress: openSystemSettings,
   };
   return (
     <EmptyState

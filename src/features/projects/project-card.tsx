@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '@/domain/format-count';
+import { formatTotals } from '@/domain/money/format-money';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import type { ProjectSummary } from '@/operations/projects/load-project-summaries';
 import { useDependencies } from '@/platform/dependencies-context';
@@ -16,7 +17,6 @@ import {
   useIsLargeText,
 } from '@/ui';
 
-import { formatMonthlyTotals } from './format-monthly-totals';
 import { ProjectAvatar } from './project-avatar';
 
 const MAX_LOGO_COUNT = 5;
@@ -27,7 +27,7 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   const router = useRouter();
   const isLargeText = useIsLargeText();
   const { locale } = useDependencies().localization;
-  const spend = formatMonthlyTotals(monthlyTotals, locale);
+  const spend = formatTotals(monthlyTotals, locale, '\n');
 
   return (
     <PressableScale

@@ -1,11 +1,11 @@
-import { useDependencies } from '@/platform/dependencies-context';
-import { Banner, showErrorToast } from '@/ui';
+import { useOpenSystemSettings } from '@/features/settings/use-open-system-settings';
+import { Banner } from '@/ui';
 
 import { useReminders } from './reminders-context';
 
 /** Says why reminders will not arrive. Renders nothing when they will. */
 export function RemindersBanner({ hasReminders }: { hasReminders: boolean }) {
-  const { linkOpener } = useDependencies();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission, requestPermission, hasSchedulingError, retryScheduling } = useReminders();
 
   if (permission === 'denied') {
@@ -16,7 +16,7 @@ export function RemindersBanner({ hasReminders }: { hasReminders: boolean }) {
         message="You won’t be reminded before a credential expires."
         action={{
           label: 'Open system settings',
-          onPress: () => void linkOpener.openSystemSettings().catch(showErrorToast),
+          onPress: openSystemSettings,
         }}
       />
     );

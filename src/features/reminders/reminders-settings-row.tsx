@@ -1,17 +1,17 @@
-import { useDependencies } from '@/platform/dependencies-context';
-import { Row, showErrorToast } from '@/ui';
+import { useOpenSystemSettings } from '@/features/settings/use-open-system-settings';
+import { Row } from '@/ui';
 
 import { useReminders } from './reminders-context';
 
 const LABELS_BY_PERMISSION = { granted: 'Allowed', denied: 'Off', undetermined: 'Turn on' };
 
 export function RemindersSettingsRow() {
-  const { linkOpener } = useDependencies();
+  const openSystemSettings = useOpenSystemSettings();
   const { permission, requestPermission } = useReminders();
 
   function changePermission(): void {
     if (permission === 'undetermined') void requestPermission();
-    else linkOpener.openSystemSettings().catch(showErrorToast);
+    else openSystemSettings();
   }
 
   return (

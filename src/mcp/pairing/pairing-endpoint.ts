@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { exchangePairingToken, findPairingToken } from '@/db/repositories/mcp-clients';
 import { mcpClientLabelSchema } from '@/domain/records/mcp-client';
 import type { OperationContext } from '@/operations/operation-context';
+import { hashText } from '@/platform/cryptography/hash';
 
 import {
   createRateLimitResponse,
@@ -12,7 +13,7 @@ import {
 import { createErrorResponse, parseJsonBody, type HttpHandler } from '../http/http-message';
 import { createRateLimiter } from '../rate-limiter';
 import { createClientConfigurations } from './client-configurations';
-import { generateClientToken, hashPairingToken, hashText } from './tokens';
+import { generateClientToken, hashPairingToken } from './tokens';
 
 const MAX_FAILED_ATTEMPTS_PER_MINUTE = 5;
 

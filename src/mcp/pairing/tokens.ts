@@ -1,6 +1,7 @@
 import { hex } from '@scure/base';
 
 import type { Cryptography } from '@/platform/cryptography/cryptography';
+import { hashText } from '@/platform/cryptography/hash';
 
 // Omits 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V. Sixteen of these 23 characters carry 72 bits.
 const PAIRING_ALPHABET = 'ACDEFGHJKMNPQRTWXY34679';
@@ -23,10 +24,6 @@ export function generatePairingToken(cryptography: Cryptography): string {
 
 export function generateClientToken(cryptography: Cryptography): string {
   return `stk_${hex.encode(cryptography.getRandomBytes(CLIENT_TOKEN_BYTE_COUNT))}`;
-}
-
-export async function hashText(cryptography: Cryptography, text: string): Promise<string> {
-  return hex.encode(await cryptography.digestSha256(new TextEncoder().encode(text)));
 }
 
 /** Ignores case and hyphens, since people type this token. */

@@ -2,6 +2,7 @@ import { ProtocolErrorCode } from '@modelcontextprotocol/server';
 
 import { findActiveMcpClient, markMcpClientSeen } from '@/db/repositories/mcp-clients';
 import type { OperationContext } from '@/operations/operation-context';
+import { hashText } from '@/platform/cryptography/hash';
 
 import {
   createRateLimitResponse,
@@ -9,7 +10,6 @@ import {
   getBearerToken,
 } from '../http/authorization';
 import { parseJsonBody, type HttpHandler, type HttpResponse } from '../http/http-message';
-import { hashText } from '../pairing/tokens';
 import { createRateLimiter } from '../rate-limiter';
 import { createProtocolHandler } from './create-protocol-handler';
 import { createToolServer } from './create-tool-server';

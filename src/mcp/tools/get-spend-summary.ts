@@ -8,7 +8,7 @@ import {
   type ChargeSource,
 } from '@/domain/spend/cost-report';
 import { getLast30DaysRange } from '@/domain/spend/spend-ranges';
-import { groupByKey } from '@/domain/spend/group-charges';
+import { groupChargesBy } from '@/domain/spend/group-charges';
 import { loadSpend, type LoadedSpend } from '@/operations/costs/load-spend';
 
 import { defineTool, READ_ONLY, ToolError } from './define-tool';
@@ -28,7 +28,7 @@ function describeBreakdown(
   dimension: BreakdownDimension,
 ) {
   return listTotals(totalsByCurrency).flatMap(({ currency }) =>
-    groupByKey(
+    groupChargesBy(
       charges.filter((charge) => charge.currency === currency),
       ({ projectServiceId }) => getSourceName(sources.get(projectServiceId), dimension),
     ).map(({ key, totalMinor }) => ({

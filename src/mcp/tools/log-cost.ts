@@ -9,8 +9,8 @@ import type { Payment } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
 import { findCurrentOccurrence } from '@/domain/spend/occurrences';
 import type { Cryptography } from '@/platform/cryptography/cryptography';
+import { hashText } from '@/platform/cryptography/hash';
 
-import { hashText } from '../pairing/tokens';
 import { defineTool, ToolError } from './define-tool';
 import { costInputSchema, type CostInput } from './log-cost-input';
 import { describeMoney, moneySchema } from './money-schemas';

@@ -1,8 +1,8 @@
-import { listCustomServices } from '@/db/repositories/custom-services';
+import { listCatalogServices } from '@/db/repositories/custom-services';
 import { attachServices, listProjectServices } from '@/db/repositories/project-services';
 import { requireRecord } from '@/db/records/read-records';
 import type { SqlExecutor } from '@/db/sql-executor';
-import { listBuiltInServices, type CatalogService } from '@/domain/catalog/catalog';
+import type { CatalogService } from '@/domain/catalog/catalog';
 import {
   createCatalogIndex,
   findServiceByName,
@@ -19,7 +19,7 @@ export const serviceReferenceSchema = createNameSchema().describe(
 );
 
 export async function loadCatalogIndex(executor: SqlExecutor) {
-  return createCatalogIndex([...(await listCustomServices(executor)), ...listBuiltInServices()]);
+  return createCatalogIndex(await listCatalogServices(executor));
 }
 
 export async function resolveCatalogService(

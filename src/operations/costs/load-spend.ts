@@ -1,7 +1,9 @@
 import { listSpendPayments } from '@/db/queries/costs';
-import { listPlans, type PlanFilter } from '@/db/repositories/plans';
+import { listPlans } from '@/db/repositories/plans';
+import type { ProjectServiceFilter } from '@/db/repositories/project-services';
 import type { SqlExecutor } from '@/db/sql-executor';
 import type { DateRange } from '@/domain/dates/calendar-date';
+import { indexById } from '@/domain/index-by-id';
 import { sumByCurrency, type Money } from '@/domain/money/money';
 import type { Payment } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
@@ -11,7 +13,7 @@ import { summarizeSpend, type SpendSummary } from '@/domain/spend/summarize-spen
 
 import { loadChargeSources } from './load-charge-sources';
 
-export interface SpendQuery extends PlanFilter {
+export interface SpendQuery extends ProjectServiceFilter {
   range: DateRange;
   today: string;
   currency?: string;
@@ -20,8 +22,8 @@ export interface SpendQuery extends PlanFilter {
 /** The records that name a charge. */
 export interface ChargeDetails {
   sources: ChargeSources;
-  plansById: ReadonlyMap<string, Plan>;
-  paymentsById: ReadonlyMap<string, Payment>;
+  plansById: ReadonlyMap<string | null, Plan>;
+  paymentsById: ReadonlyMap<string | null, Payment>;
 }
 
 export type LoadedSpend = SpendSummary & ChargeDetails;
@@ -37,8 +39,8 @@ export async function loadSpend(executor: SqlExecutor, query: SpendQuery): Promi
   return {
     ...(currency === undefined ? summary : selectCurrency(summary, currency)),
     sources: await loadChargeSources(executor),
-    plansById: new Map(plans.map((plan) => [plan.id, plan])),
-    paymentsById: new Map(payments.map((payment) => [payment.id, payment])),
+    plansById: indexById(plans),
+    paymentsById: indexById(payments),
   };
 }
 

@@ -1,5 +1,6 @@
 import { base64 } from '@scure/base';
 
+import type { EncryptedCredentialValue } from '@/domain/records/credential-value';
 import type { AppDependencies } from '@/platform/app-dependencies';
 import type { CipherParameters, Cryptography } from '@/platform/cryptography/cryptography';
 import type { EncryptionKey } from '@/platform/key-store/key-store';
@@ -13,15 +14,6 @@ export interface PlaintextValue {
   plaintext: string;
 }
 
-/** The encrypted fields of a `credentialValue` record. Byte strings are base64. */
-export interface EncryptedValue {
-  credentialId: string;
-  keyId: string;
-  cipherText: string;
-  iv: string;
-  authTag: string;
-}
-
 export type DecryptionResult =
   { ok: true; plaintext: string } | { ok: false; reason: 'key-unavailable' | 'corrupt' };
 
@@ -29,7 +21,7 @@ export type DecryptionResult =
 export async function encryptCredentialValue(
   dependencies: EncryptionDependencies,
   value: PlaintextValue,
-): Promise<EncryptedValue> {
+): Promise<EncryptedCredentialValue> {
   return encryptWithKey(dependencies.cryptography, await getOrCreateKey(dependencies), value);
 }
 
@@ -37,7 +29,7 @@ export async function encryptCredentialValue(
 export async function encryptCredentialValues(
   dependencies: EncryptionDependencies,
   values: readonly PlaintextValue[],
-): Promise<EncryptedValue[]> {
+): Promise<EncryptedCredentialValue[]> {
   if (values.length === 0) return [];
   const key = await getOrCreateKey(dependencies);
   return Promise.all(values.map((value) => encryptWithKey(dependencies.cryptography, key, value)));
@@ -46,7 +38,7 @@ export async function encryptCredentialValues(
 /** Reports a missing key or a failed tag check in the result. Rejects on a keychain error. */
 export async function decryptCredentialValue(
   { cryptography, keyStore }: EncryptionDependencies,
-  value: EncryptedValue,
+  value: EncryptedCredentialValue,
 ): Promise<DecryptionResult> {
   return decryptWithKeys(cryptography, await keyStore.listKeys(), value);
 }
@@ -54,7 +46,7 @@ export async function decryptCredentialValue(
 /** Like `decryptCredentialValue`, with one keychain read. Results are in the order of `values`. */
 export async function decryptCredentialValues(
   { cryptography, keyStore }: EncryptionDependencies,
-  values: readonly EncryptedValue[],
+  values: readonly EncryptedCredentialValue[],
 ): Promise<DecryptionResult[]> {
   if (values.length === 0) return [];
   const keys = await keyStore.listKeys();
@@ -77,7 +69,7 @@ async function encryptWithKey(
   cryptography: Cryptography,
   key: EncryptionKey,
   { credentialId, plaintext }: PlaintextValue,
-): Promise<EncryptedValue> {
+): Promise<EncryptedCredentialValue> {
   const { cipherText, iv, authTag } = await cryptography.encrypt(
     new TextEncoder().encode(plaintext),
     getCipherParameters(key, credentialId),
@@ -94,7 +86,7 @@ async function encryptWithKey(
 async function decryptWithKeys(
   cryptography: Cryptography,
   keys: readonly EncryptionKey[],
-  value: EncryptedValue,
+  value: EncryptedCredentialValue,
 ): Promise<DecryptionResult> {
   const key = keys.find(({ keyId }) => keyId === value.keyId);
   if (!key) return { ok: false, reason: 'key-unavailable' };

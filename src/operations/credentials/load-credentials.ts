@@ -15,6 +15,7 @@ import {
   groupCredentialVersions,
   type CredentialVersion,
 } from '@/domain/credentials/credential-versions';
+import { indexById } from '@/domain/index-by-id';
 import type { Credential } from '@/domain/records/credential';
 
 export interface CredentialSummary extends Credential {
@@ -97,9 +98,4 @@ async function listCredentialUsages(
       projectName: projects.get(environment.projectId)?.name ?? null,
     };
   });
-}
-
-/** Accepts a null key, so an unset reference needs no check before the lookup. */
-function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string | null, Item> {
-  return new Map(items.map((item) => [item.id, item]));
 }

@@ -7,9 +7,10 @@ import type { CredentialVersion } from '@/domain/credentials/credential-versions
 import { secretValueSchema } from '@/domain/credentials/secret-value';
 import { parseInput } from '@/domain/errors';
 import type { Credential, CredentialInput } from '@/domain/records/credential';
+import type { EncryptedCredentialValue } from '@/domain/records/credential-value';
 
 import type { OperationContext } from '../operation-context';
-import { encryptCredentialValue, type EncryptedValue } from './credential-encryption';
+import { encryptCredentialValue } from './credential-encryption';
 import { readCurrentValues, requirePlaintext } from './read-credential-values';
 
 export type CredentialWithValue = CredentialInput & { value: string };
@@ -64,7 +65,7 @@ function encryptValidValue(
   { dependencies }: OperationContext,
   credentialId: string,
   value: string,
-): Promise<EncryptedValue> {
+): Promise<EncryptedCredentialValue> {
   const plaintext = parseInput(valueFieldSchema, { value }).value;
   return encryptCredentialValue(dependencies, { credentialId, plaintext });
 }

@@ -1,6 +1,5 @@
-import { hex } from '@scure/base';
-
 import { listProjects } from '@/db/repositories/projects';
+import { hashBytes } from '@/platform/cryptography/hash';
 
 import type { OperationContext } from '../operation-context';
 
@@ -12,7 +11,7 @@ export async function pickLogo({ dependencies }: OperationContext): Promise<stri
   const { filePicker, fileStore, cryptography } = dependencies;
   const bytes = await filePicker.pickImage(LOGO_SIDE_PIXELS);
   if (bytes === null) return null;
-  const path = `${LOGO_DIRECTORY}/${hex.encode(await cryptography.digestSha256(bytes))}.png`;
+  const path = `${LOGO_DIRECTORY}/${await hashBytes(cryptography, bytes)}.png`;
   await fileStore.writeFile(path, bytes);
   return path;
 }

@@ -2,12 +2,11 @@ import { listCredentials } from '@/db/repositories/credentials';
 import { getSettings } from '@/db/repositories/settings';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { listCredentialReminders } from '@/domain/credentials/credential-reminders';
-import { toCalendarDate, toLocalDate } from '@/domain/dates/calendar-date';
+import { toCalendarDate } from '@/domain/dates/calendar-date';
+import { getReminderInstant } from '@/domain/dates/reminder-instant';
 import type { ScheduledNotification } from '@/platform/notifications/notifications';
 
 import { listPlanNotifications } from '../costs/list-plan-notifications';
-
-const REMINDER_HOUR = 9;
 
 /** iOS discards pending notifications beyond this count. */
 const MAX_PENDING_NOTIFICATIONS = 64;
@@ -39,7 +38,7 @@ async function listCredentialNotifications(
     id: `credential-${credentialId}`,
     title: 'Credential expiring',
     body: text,
-    deliverAt: toLocalDate(remindOn, REMINDER_HOUR).getTime(),
+    deliverAt: getReminderInstant(remindOn),
     path: `/credentials/${credentialId}`,
   }));
 }

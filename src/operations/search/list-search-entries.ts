@@ -6,6 +6,7 @@ import { listInstances } from '@/db/repositories/instances';
 import { listProjectServices } from '@/db/repositories/project-services';
 import { listProjects } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
+import { indexById } from '@/domain/index-by-id';
 import type { SearchEntry } from '@/domain/search/search-entry';
 
 /** Reads the name and the location of every searchable record, and no variable or secret value. */
@@ -41,7 +42,7 @@ export async function listSearchEntries(executor: SqlExecutor): Promise<SearchEn
       projectName: getProjectName(environment.projectId),
       environmentId,
       environmentName: environment.name,
-      service: findById(services, projectServiceId)?.catalogService ?? null,
+      service: services.get(projectServiceId)?.catalogService ?? null,
     });
   }
 
@@ -58,22 +59,14 @@ export async function listSearchEntries(executor: SqlExecutor): Promise<SearchEn
       environmentId: environment.id,
       environmentName: environment.name,
       groupName: group.name,
-      projectServiceId: findById(services, variable.projectServiceId)?.id ?? null,
-      credentialId: findById(credentials, variable.credentialId)?.id ?? null,
+      projectServiceId: services.get(variable.projectServiceId)?.id ?? null,
+      credentialId: credentials.get(variable.credentialId)?.id ?? null,
     });
   }
 
   for (const { id, name, projectId, aiAccess } of credentials.values()) {
-    const projectName = findById(projects, projectId)?.name ?? null;
+    const projectName = projects.get(projectId)?.name ?? null;
     entries.push({ kind: 'credential', id, name, projectName, aiAccess });
   }
   return entries;
-}
-
-function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
-}
-
-function findById<Item>(items: Map<string, Item>, id: string | null): Item | undefined {
-  return id === null ? undefined : items.get(id);
 }

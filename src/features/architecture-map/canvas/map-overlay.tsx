@@ -5,16 +5,14 @@ import { getPlaceholderRect } from '@/domain/architecture-map/hit-test';
 import type { MapArrow } from '@/domain/architecture-map/layout-arrow';
 import type { MapColumn, MapLayout } from '@/domain/architecture-map/layout-map';
 import { COLUMN_HEADER_HEIGHT, LABEL_HEIGHT } from '@/domain/architecture-map/map-metrics';
-import { getEnvironmentAppearance } from '@/features/environments/environment-appearance';
+import {
+  getEnvironmentAppearance,
+  getEnvironmentTitle,
+} from '@/features/environments/environment-appearance';
 import { radii, sizes, spacing, SystemIcon, tileColors, useColors } from '@/ui';
 
 import { InstanceCard } from './instance-card';
 import { getRectStyle, MapText } from './map-text';
-
-/** `textTransform` would also change the other words of a name such as "us-east QA". */
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function ColumnHeader({ column: { environment, rect } }: { column: MapColumn }) {
   const backgroundColor = tileColors[getEnvironmentAppearance(environment.name).iconColor];
@@ -22,7 +20,7 @@ function ColumnHeader({ column: { environment, rect } }: { column: MapColumn }) 
     <View style={[styles.header, getRectStyle({ ...rect, height: COLUMN_HEADER_HEIGHT })]}>
       <View style={[styles.dot, { backgroundColor }]} />
       <MapText variant="label" isBold style={styles.title}>
-        {capitalizeText(environment.name)}
+        {getEnvironmentTitle(environment.name)}
       </MapText>
     </View>
   );

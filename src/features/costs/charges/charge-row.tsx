@@ -2,12 +2,13 @@ import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { formatRelativeDate } from '@/domain/dates/format-date';
+import { getChargeTitle } from '@/domain/spend/cost-report';
 import type { Charge } from '@/domain/spend/spend-types';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import type { ChargeDetails } from '@/operations/costs/load-spend';
 import { Row, sizes, spacing, Text, useIsLargeText, type MenuItem } from '@/ui';
 
-import { getChargeTitle, KIND_LABELS } from '../cost-labels';
+import { KIND_LABELS } from '../cost-labels';
 import { getPaymentEditorRoute, getPlanEditorRoute } from '../cost-routes';
 import { useCostFormatters } from '../use-cost-formatters';
 
@@ -31,8 +32,8 @@ export function ChargeRow({ charge, details, today, isRenewal }: ChargeRowProps)
   const isLargeText = useIsLargeText();
   const { formatAmount, formatDay } = useCostFormatters(today);
   const source = details.sources.get(charge.projectServiceId);
-  const plan = details.plansById.get(charge.planId ?? '');
-  const payment = details.paymentsById.get(charge.paymentId ?? '');
+  const plan = details.plansById.get(charge.planId);
+  const payment = details.paymentsById.get(charge.paymentId);
 
   const title = getChargeTitle(source, plan);
   const subtitle = `${formatDay(charge.date)} · ${source?.project.name}`;

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
+import { compareStrings } from '@/domain/compare-strings';
 import { formatMoney } from '@/domain/money/format-money';
 import type { Plan } from '@/domain/records/plan';
+import { getChargeTitle } from '@/domain/spend/cost-report';
 import { hasEndedBefore, sortEndedPlansLast } from '@/domain/spend/occurrences';
 import { getPlanAmount } from '@/domain/spend/plan-prices';
 import { ServiceLogo } from '@/features/catalog/service-logo';
@@ -9,7 +11,7 @@ import type { PaymentEditorData } from '@/operations/costs/load-editor-data';
 import { useDependencies } from '@/platform/dependencies-context';
 import { PickerRow, sizes, type PickerOption } from '@/ui';
 
-import { getChargeTitle, PERIOD_LABELS } from '../cost-labels';
+import { PERIOD_LABELS } from '../cost-labels';
 
 interface PlanFieldProps {
   data: PaymentEditorData;
@@ -24,7 +26,7 @@ function listPlanOptions({ plans, sources }: PaymentEditorData, today: string, l
       plan,
       title: getChargeTitle(sources.get(plan.projectServiceId), plan).toLowerCase(),
     }))
-    .sort((first, second) => (first.title < second.title ? -1 : 1))
+    .sort((first, second) => compareStrings(first.title, second.title))
     .map(({ plan }) => plan);
   return sortEndedPlansLast(sortedPlans, today).map((plan): PickerOption<string | null> => {
     const source = sources.get(plan.projectServiceId);

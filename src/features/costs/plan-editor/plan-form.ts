@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { getLaterDate } from '@/domain/dates/calendar-date';
 import { formatAmountInput } from '@/domain/money/format-money';
+import { parseReminderDays } from '@/domain/records/fields';
 import { planSchema, type Plan, type PlanPeriod, type PriceChange } from '@/domain/records/plan';
 import { addPriceChange, getPlanAmount } from '@/domain/spend/plan-prices';
 import { getDefaultRemindDays } from '@/domain/spend/plan-reminders';
@@ -95,17 +96,12 @@ function resolvePrices(values: PlanFormValues, amountMinor: number, context: Pla
   };
 }
 
-function parseRemindDays({ hasReminder, remindDaysBefore }: PlanFormValues): number | null {
-  if (!hasReminder) return null;
-  return /^\d+$/.test(remindDaysBefore.trim()) ? Number(remindDaysBefore) : NaN;
-}
-
 export function createPlanFormSchema(context: PlanFormContext) {
   return z.custom<PlanFormValues>().transform((values, issues) =>
     parseCostForm(issues, parsePlanAmount(values, context), planSchema, (amountMinor) => ({
       ...values,
       ...resolvePrices(values, amountMinor, context),
-      remindDaysBefore: parseRemindDays(values),
+      remindDaysBefore: values.hasReminder ? parseReminderDays(values.remindDaysBefore) : null,
     })),
   );
 }

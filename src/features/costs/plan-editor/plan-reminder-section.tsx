@@ -1,14 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
 import { useReminders } from '@/features/reminders/reminders-context';
-import { useRequestReminderPermission } from '@/features/reminders/use-request-reminder-permission';
 import { Section, SwitchRow, TextField } from '@/ui';
 
 import type { PlanForm } from './plan-form';
 
 export function PlanReminderSection({ form }: { form: PlanForm }) {
-  const { permission } = useReminders();
-  const requestPermission = useRequestReminderPermission();
+  const { permission, requestPermission } = useReminders();
   const hasReminder = useWatch({ control: form.control, name: 'hasReminder' });
   const footer =
     permission === 'denied'

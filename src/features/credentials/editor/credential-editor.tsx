@@ -2,11 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import { usePaywall } from '@/features/billing/use-paywall';
 import { LockedState } from '@/features/lock/locked-state';
 import { useCaptureProtection } from '@/features/lock/use-capture-protection';
 import { useCredentialGate } from '@/features/lock/use-credential-gate';
-import { useRequestReminderPermission } from '@/features/reminders/use-request-reminder-permission';
+import { useReminders } from '@/features/reminders/reminders-context';
 import type { CredentialDetail } from '@/operations/credentials/load-credentials';
 import { createCredential, updateCredential } from '@/operations/credentials/save-credential';
 import { useOperationContext } from '@/operations/operation-context';
@@ -14,7 +15,6 @@ import { FormSheet, Section, SwitchRow, TagsField, TextField, type SaveResult } 
 
 import {
   credentialFormSchema,
-  pickEditedFields,
   type CredentialFormInput,
   type CredentialFormOutput,
 } from './credential-form';
@@ -31,7 +31,7 @@ interface CredentialEditorProps {
 export function CredentialEditor({ detail, defaultValues }: CredentialEditorProps) {
   const context = useOperationContext();
   const { runWithPaywall } = usePaywall();
-  const requestReminderPermission = useRequestReminderPermission();
+  const reminders = useReminders();
   const [initialCredential] = useState(detail?.credential);
   // The form is above the gate, so its input survives a trip to another app to copy a key.
   const form = useForm({ resolver: zodResolver(credentialFormSchema), defaultValues });
@@ -40,14 +40,17 @@ export function CredentialEditor({ detail, defaultValues }: CredentialEditorProp
 
   async function saveCredential({ value, ...fields }: CredentialFormOutput): Promise<SaveResult> {
     if (initialCredential) {
-      const changes = { ...pickEditedFields(fields, initialCredential), value: value ?? undefined };
+      const changes = {
+        ...pickChangedFields(initialCredential, fields),
+        value: value ?? undefined,
+      };
       await updateCredential(context, initialCredential.id, changes);
     } else {
       const input = { ...fields, value: value ?? '' };
       const { isCompleted } = await runWithPaywall(() => createCredential(context, input));
       if (!isCompleted) return 'keep-open';
     }
-    if (fields.expiresAt !== null) await requestReminderPermission();
+    if (fields.expiresAt !== null) await reminders.requestPermission();
   }
 
   const fields = (

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createReferenceSchema } from '@/domain/records/fields';
 import { variableKeySchema, variableValueSchema, type Variable } from '@/domain/records/variable';
-import { isLikelySecret } from '@/domain/variables/detect-secret';
+import { hasSecretValue, isLikelySecret } from '@/domain/variables/detect-secret';
 import { isLinkedVariable } from '@/domain/variables/linked-variable';
 
 export const variableFormSchema = z.object({
@@ -29,7 +29,6 @@ export function shouldEncrypt(
 ): boolean {
   if (encryptionChoice !== null) return encryptionChoice;
   if (savedVariable && isLinkedVariable(savedVariable)) return true;
-  const wasKeptPlain =
-    savedVariable !== null && savedVariable.value !== '' && isLikelySecret(savedVariable);
+  const wasKeptPlain = savedVariable !== null && hasSecretValue(savedVariable);
   return !wasKeptPlain && isLikelySecret({ key, value });
 }

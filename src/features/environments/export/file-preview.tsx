@@ -1,7 +1,7 @@
 import { encodeValue } from '@/domain/dotenv/encode-value';
 import { formatCount } from '@/domain/format-count';
 import type { Variable } from '@/domain/records/variable';
-import { isLikelySecret } from '@/domain/variables/detect-secret';
+import { hasSecretValue } from '@/domain/variables/detect-secret';
 import { isLinkedVariable } from '@/domain/variables/linked-variable';
 import { Section, Text } from '@/ui';
 
@@ -10,8 +10,7 @@ import { MASK, MAX_PREVIEW_LENGTH } from '../value-preview';
 const PREVIEW_LINE_COUNT = 6;
 
 function getPreviewValue(variable: Variable): string {
-  const isHidden =
-    isLinkedVariable(variable) || (variable.value !== '' && isLikelySecret(variable));
+  const isHidden = isLinkedVariable(variable) || hasSecretValue(variable);
   return isHidden
     ? MASK
     : (encodeValue(variable.value.slice(0, MAX_PREVIEW_LENGTH), 'standard') ?? '');

@@ -1,13 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatShortDate } from '@/domain/dates/format-date';
-import { formatMoney } from '@/domain/money/format-money';
+import { formatMoney, formatTotals } from '@/domain/money/format-money';
 import { useToday } from '@/features/costs/use-today';
 import type { ProjectDetail } from '@/operations/projects/load-project-detail';
 import { useDependencies } from '@/platform/dependencies-context';
 import { radii, spacing, Text, useColors } from '@/ui';
-
-import { formatMonthlyTotals } from '../format-monthly-totals';
 
 function Stat({ value, label }: { value: string; label: string }) {
   const colors = useColors();
@@ -30,7 +28,7 @@ export function ProjectStats({ detail }: { detail: ProjectDetail }) {
   return (
     <View style={styles.stats}>
       <Stat
-        value={formatMonthlyTotals(monthlyTotals, locale) || formatMoney(0, currency, locale)}
+        value={formatTotals(monthlyTotals, locale, '\n') || formatMoney(0, currency, locale)}
         label="per month"
       />
       <Stat

@@ -2,12 +2,11 @@ import { useRouter } from 'expo-router';
 
 import { SERVICE_CATEGORY_LABELS } from '@/domain/catalog/catalog';
 import { formatCount } from '@/domain/format-count';
+import { formatTotals } from '@/domain/money/format-money';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import type { ServiceSummary } from '@/operations/projects/load-project-detail';
 import { useDependencies } from '@/platform/dependencies-context';
 import { Row, sizes } from '@/ui';
-
-import { formatMonthlyTotals } from '../format-monthly-totals';
 
 export function ServiceRow({ summary }: { summary: ServiceSummary }) {
   const { service, activePlans, monthlyTotals } = summary;
@@ -23,7 +22,7 @@ export function ServiceRow({ summary }: { summary: ServiceSummary }) {
       subtitle={[SERVICE_CATEGORY_LABELS[catalogService.category], planText]
         .filter(Boolean)
         .join(' · ')}
-      value={formatMonthlyTotals(monthlyTotals, locale) || undefined}
+      value={formatTotals(monthlyTotals, locale, '\n') || undefined}
       hasChevron
       onPress={() => router.navigate(`/projects/service/${service.id}`)}
     />

@@ -2,13 +2,14 @@ import { useState } from 'react';
 
 import { findProject, updateProject } from '@/db/repositories/projects';
 import { useQuery } from '@/db/use-query';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import type { Project } from '@/domain/records/project';
 import { useOperationContext } from '@/operations/operation-context';
 import { deleteUnusedLogos } from '@/operations/projects/project-logos';
 import { FormSheet, QueryScreen } from '@/ui';
 
 import { ProjectFields } from './project-fields';
-import { pickChangedValues, useProjectForm, type ProjectValues } from './project-form';
+import { useProjectForm, type ProjectValues } from './project-form';
 
 function ProjectEditor({ project }: { project: Project }) {
   const context = useOperationContext();
@@ -16,7 +17,7 @@ function ProjectEditor({ project }: { project: Project }) {
   const form = useProjectForm(initialValues);
 
   async function saveProject(values: ProjectValues) {
-    await updateProject(context.database, project.id, pickChangedValues(initialValues, values));
+    await updateProject(context.database, project.id, pickChangedFields(initialValues, values));
     await deleteUnusedLogos(context);
   }
 

@@ -12,16 +12,3 @@ const resolveProject = zodResolver(projectInputSchema);
 export function useProjectForm(defaultValues: ProjectValues): ProjectForm {
   return useForm({ defaultValues, resolver: resolveProject });
 }
-
-/** Omits untouched fields, so a save keeps what sync or an assistant changed in the meantime. */
-export function pickChangedValues(
-  initialValues: ProjectValues,
-  values: ProjectValues,
-): Partial<ProjectValues> {
-  const initialValuesByName: Record<string, unknown> = initialValues;
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialValuesByName[name]),
-    ),
-  );
-}
