@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestContext } from './create-test-context';
 import { createTestStack } from './create-test-stack';
+import { enterText, pressButton } from './user-actions';
 
 /** Creates a device that has the project "Acme" with the service Vercel. */
 export async function createCostsContext() {
@@ -9,16 +10,8 @@ export async function createCostsContext() {
   return { context, database: context.database, ...(await createTestStack(context.database)) };
 }
 
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressRadio(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 export async function typeAmount(text: string) {
-  await fireEvent.changeText(await screen.findByLabelText('Amount'), text);
+  await enterText('Amount', text);
 }
 
 export async function waitForEditorToClose() {

@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { updateSettings } from '@/db/repositories/settings';
 import {
   createCredential,
@@ -7,7 +5,6 @@ import {
 } from '@/operations/credentials/save-credential';
 
 import { createTestContext } from './create-test-context';
-import type { TestDependencies } from './create-test-dependencies';
 
 export const CREDENTIAL_NAME = 'Deploy token';
 export const CREDENTIAL_VALUE = 'ghp_first_value';
@@ -25,9 +22,4 @@ export async function createCredentialFixture({
     ...fields,
   });
   return { ...context, context, credential };
-}
-
-export async function leaveAndResumeApp({ appState }: TestDependencies): Promise<void> {
-  await act(async () => appState.setStatus('background'));
-  await act(async () => appState.setStatus('active'));
 }

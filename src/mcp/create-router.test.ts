@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { listMcpClients, revokeMcpClient } from '@/db/repositories/mcp-clients';
 
 import { createTestContext, type TestContext } from '../../test/create-test-context';
@@ -52,6 +54,7 @@ test('does not accept a pairing token as a client token', async () => {
 
 test('rejects a revoked token', async () => {
   const [client] = await listMcpClients(context.database);
+  assert(client);
   await revokeMcpClient(context.database, client.id);
   expect((await sendPing()).status).toBe(401);
 });

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import * as fc from 'fast-check';
 
 import { updateSettings } from '@/db/repositories/settings';
@@ -57,7 +58,11 @@ const ARGUMENTS_BY_TOOL: Record<string, fc.Arbitrary<unknown>> = {
 // add_variables is the only tool that receives values, so half of the calls go to it.
 const toolCall = fc
   .oneof(fc.constant('add_variables'), fc.constantFrom(...MCP_TOOLS.map(({ name }) => name)))
-  .chain((name) => fc.record({ name: fc.constant(name), arguments: ARGUMENTS_BY_TOOL[name] }));
+  .chain((name) => {
+    const toolArguments = ARGUMENTS_BY_TOOL[name];
+    assert(toolArguments, `ARGUMENTS_BY_TOOL has no entry for ${name}`);
+    return fc.record({ name: fc.constant(name), arguments: toolArguments });
+  });
 
 async function createContextWithMarkers() {
   const context = await createToolContext();

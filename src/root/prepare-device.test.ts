@@ -3,7 +3,7 @@ import { saveWipeRequest } from '@/operations/wipe/wipe-device';
 import { createTestContext } from '../../test/create-test-context';
 import { prepareDevice } from './prepare-device';
 
-async function requestWipe(includesCloudCopy) {
+async function requestWipe(includesCloudCopy: boolean) {
   const context = await createTestContext();
   await context.dependencies.cloudKeyStore.saveKey({ keyId: 'key-1', bytes: new Uint8Array(32) });
   await saveWipeRequest(context.dependencies, { includesCloudCopy });

@@ -1,16 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { saveWipeRequest } from '@/operations/wipe/wipe-device';
 import { deviceControls } from '@/ui/system-controls/device-controls';
 
 import { createTestContext } from '../../test/create-test-context';
-import { createTestDependencies } from '../../test/create-test-dependencies';
+import { createTestDependencies, type TestDependencies } from '../../test/create-test-dependencies';
 import { createTestStack } from '../../test/create-test-stack';
 import { renderApp } from '../../test/render-app';
+import { pressButton } from '../../test/user-actions';
 import { AppProviders } from './app-providers';
 
-function launchApp(dependencies) {
+function launchApp(dependencies: TestDependencies) {
   return renderRouter('./app', {
     wrapper: (props) => (
       <AppProviders dependencies={dependencies} controls={deviceControls} {...props} />
@@ -29,7 +30,7 @@ test('opens the database on Try again after a failure', async () => {
   const dependencies = createTestDependencies();
   jest.spyOn(dependencies, 'openSqlDriver').mockRejectedValueOnce(new Error('disk I/O error'));
   await launchApp(dependencies);
-  await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
 });
 

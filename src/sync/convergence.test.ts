@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import assert from 'node:assert';
 
 import { openDatabase } from '@/db/open-database';
 import { listEnvGroups } from '@/db/repositories/env-groups';
@@ -71,11 +72,23 @@ const ACTIONS = {
 
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
-  action: fc.constantFrom(...Object.keys(ACTIONS), 'sync', 'sync', 'renameProject', 'editVariable'),
+  action: fc.constantFrom(
+    ...(Object.keys(ACTIONS) as (keyof typeof ACTIONS)[]),
+    'sync',
+    'sync',
+    'renameProject',
+    'editVariable',
+  ),
   choice: fc.nat(11),
   elapsedMs: fc.constantFrom(0, 1, 60_000),
 });
 const skewArbitrary = fc.constantFrom(-2 * DAY_MS, -240_000, 0, 1, 2 * DAY_MS);
+
+async function createSkewedDevice(server: FakeSyncServer, skewMs: number) {
+  const device = await createSignedInDevice(server);
+  device.dependencies.clock.advance(skewMs);
+  return device;
+}
 
 /** Independent of the app's own comparison. */
 function getSortKey({ updatedAt, deviceId }: VersionedRecord): string {
@@ -89,10 +102,13 @@ test('three devices converge, and each record holds its winning write', async ()
   await fc.assert(
     fc.asyncProperty(skews, steps, async (skewsMs, scenario) => {
       const server = new FakeSyncServer();
-      const devices = await Promise.all(skewsMs.map(() => createSignedInDevice(server)));
-      devices.forEach(({ dependencies }, index) => dependencies.clock.advance(skewsMs[index]));
-      const { envGroupId } = await createTestStack(devices[0].database);
-      await createVariable(devices[0].database, { envGroupId, key: 'SHARED' });
+      const devices = await Promise.all(
+        skewsMs.map((skewMs) => createSkewedDevice(server, skewMs)),
+      );
+      const [firstDevice] = devices;
+      assert(firstDevice);
+      const { envGroupId } = await createTestStack(firstDevice.database);
+      await createVariable(firstDevice.database, { envGroupId, key: 'SHARED' });
       await syncInOrder(...devices);
 
       const winningWrites = new Map<string, VersionedRecord>();
@@ -106,8 +122,10 @@ test('three devices converge, and each record holds its winning write', async ()
 
       for (const [index, { deviceIndex, action, choice, elapsedMs }] of scenario.entries()) {
         for (const { dependencies } of devices) dependencies.clock.advance(elapsedMs);
-        await ACTIONS[action](devices[deviceIndex], choice, `STEP_${index}`);
-        await recordWrites(devices[deviceIndex]);
+        const device = devices[deviceIndex];
+        assert(device);
+        await ACTIONS[action](device, choice, `STEP_${index}`);
+        await recordWrites(device);
       }
       // The second round carries the tombstones of orphans that the first one found.
       for (const device of [...devices, ...devices, ...devices]) {

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { listCredentials } from '@/db/repositories/credentials';
 import { createEnvGroup, deleteEnvGroup } from '@/db/repositories/env-groups';
 import {
@@ -21,7 +23,7 @@ import {
   syncInOrder,
 } from '../../test/sync/sync-device';
 import { retryQuarantinedRecords } from './pull-records';
-import { toWireRecord } from './wire-records';
+import { toWireRecord, type WireRecord } from './wire-records';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -243,8 +245,14 @@ describe('sync protocol', () => {
     });
 
     test.each([
-      ['an unknown type', (record) => ({ ...record, type: 'invoice' })],
-      ['an unknown field', (record) => ({ ...record, data: { ...record.data, color: 'red' } })],
+      ['an unknown type', (record: WireRecord) => ({ ...record, type: 'invoice' })],
+      [
+        'an unknown field',
+        (record: WireRecord) => ({
+          ...record,
+          data: { ...('data' in record && record.data), color: 'red' },
+        }),
+      ],
     ])(
       'a pulled record with %s is quarantined and the rest is applied',
       async (_description, alter) => {
@@ -252,7 +260,9 @@ describe('sync protocol', () => {
         const { id } = await insertProject(deviceA.database, { name: 'Unreadable' });
         await insertProject(deviceA.database, { name: 'Readable' });
         const records = (await listAllRecords(deviceA.database)).map(toWireRecord);
-        account.store(records.map((record) => (record.id === id ? alter(record) : record)));
+        account.store(
+          records.map((record) => (record.id === id ? (alter(record) as WireRecord) : record)),
+        );
 
         await syncInOrder(deviceB);
 
@@ -269,12 +279,14 @@ describe('sync protocol', () => {
       await updateVariable(deviceA.database, id, { envGroupId: group.id });
       await deleteEnvGroup(deviceA.database, envGroupId);
       await syncInOrder(deviceA);
-      account.entries.get(id).record.data.color = 'red';
+      const storedRecord = account.entries.get(id)?.record;
+      assert(storedRecord?.deleted === false);
+      Object.assign(storedRecord.data, { color: 'red' });
       deviceB.dependencies.clock.advance(MINUTE_MS);
 
       await syncInOrder(deviceB);
 
-      expect(account.entries.get(id).record.deleted).toBe(false);
+      expect(account.entries.get(id)?.record.deleted).toBe(false);
     });
 
     test('a record that an earlier app version quarantined is applied', async () => {

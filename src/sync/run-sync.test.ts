@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { inspect } from 'node:util';
 
 import { base64 } from '@scure/base';
@@ -19,6 +20,7 @@ import {
   syncInOrder,
 } from '../../test/sync/sync-device';
 import { runSync } from './run-sync';
+import type { SyncApi } from './sync-api';
 
 describe('batches', () => {
   async function createVariablePair(count: number, value = '') {
@@ -90,7 +92,7 @@ describe('failures', () => {
     const controller = new AbortController();
     const api = {
       ...deviceB.api,
-      pullRecords: (...request) =>
+      pullRecords: (...request: Parameters<SyncApi['pullRecords']>) =>
         deviceB.api.pullRecords(...request).finally(() => controller.abort()),
     };
 
@@ -182,6 +184,7 @@ describe('keys', () => {
 
     const serverData = JSON.stringify([...account.entries.values()]);
 
+    assert(key);
     expect(serverData).toContain('Stripe');
     expect(serverData).not.toContain('marker-secret');
     expect(serverData).not.toContain(base64.encode(key.bytes));

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { insertProject, listProjects } from '@/db/repositories/projects';
 import { listRejectedRecords } from '@/db/repositories/push-queue';
 
@@ -109,6 +111,7 @@ describe('triggers', () => {
   test('a network change replaces the socket, which may be half-open', async () => {
     const { connection, dependencies } = await startEngineOnDeviceA();
     const [previousSocket] = connection.openSockets;
+    assert(previousSocket);
 
     dependencies.network.setState({ isOnline: true });
     await jest.advanceTimersByTimeAsync(0);

@@ -1,5 +1,5 @@
+import assert from 'node:assert';
 import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { listEnvGroups } from '@/db/repositories/env-groups';
 import { listVariables } from '@/db/repositories/variables';
@@ -7,16 +7,12 @@ import { createCredential } from '@/operations/credentials/save-credential';
 
 import { createTestContext } from '../create-test-context';
 import { createTestStack } from '../create-test-stack';
-import { connectClient, PROTOCOL_VERSIONS } from '../mcp/connect-client';
-import {
-  pressButton,
-  renderAssistantSettings,
-  setSwitch,
-  startPairing,
-} from '../mcp/render-assistant';
+import { connectClient, PROTOCOL_VERSIONS, type ProtocolVersion } from '../mcp/connect-client';
+import { renderAssistantSettings, startPairing } from '../mcp/render-assistant';
 import { exchangeToken } from '../mcp/send-request';
+import { navigateTo, pressButton, setSwitch } from '../user-actions';
 
-async function pairOfficialClient(baseUrl, protocolVersion) {
+async function pairOfficialClient(baseUrl: string, protocolVersion: ProtocolVersion) {
   const pairingToken = await startPairing();
   const clientToken = await act(() => exchangeToken(baseUrl, pairingToken));
   await pressButton('Done');
@@ -72,10 +68,11 @@ test.each(PROTOCOL_VERSIONS)(
     );
 
     const group = (await listEnvGroups(database)).find(({ name }) => name === 'payments');
+    assert(group);
     expect(await listVariables(database, { envGroupId: group.id })).toMatchObject(
       variables.map(({ key }) => ({ key })),
     );
-    await act(() => router.navigate(`/projects/environment/${environmentId}`));
+    await navigateTo(`/projects/environment/${environmentId}`);
     expect(await screen.findByText('payments')).toBeOnTheScreen();
     for (const { key } of variables) expect(screen.getAllByText(key)[0]).toBeOnTheScreen();
   },

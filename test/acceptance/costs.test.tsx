@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createCostsContext,
-  findTotal,
-  pressButton,
-  pressRadio,
-  saveEditor,
-  typeAmount,
-} from '../cost-screens';
+import { createCostsContext, findTotal, saveEditor, typeAmount } from '../cost-screens';
 import { renderApp } from '../render-app';
 import { seedPlan } from '../seed-costs';
 import { pickDate, pressAlertButton, selectMenuItem } from '../system-controls';
+import { pressButton, pressRadio } from '../user-actions';
 
 // The test clock is at 2027-01-11.
 const SIXTY_DAYS_AGO = '2026-11-12';

@@ -1,18 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
 import { findCredential } from '@/db/repositories/credentials';
 
 import { createCredentialFixture, CREDENTIAL_NAME } from '../credential-fixtures';
 import { renderApp } from '../render-app';
-import { pressButton } from '../user-actions';
+import { goBack, navigateTo, pressButton } from '../user-actions';
 
 test('acceptance 6: with the lock on, opening Credentials prompts once and shows the list', async () => {
   const { context, dependencies } = await createCredentialFixture({ isLockOn: true });
   await renderApp({ context, path: '/projects' });
   expect(dependencies.authentication.promptCount).toBe(0);
 
-  await act(async () => router.navigate('/credentials'));
+  await navigateTo('/credentials');
 
   expect(await screen.findByText(CREDENTIAL_NAME)).toBeOnTheScreen();
   expect(dependencies.authentication.promptCount).toBe(1);
@@ -25,7 +24,7 @@ test('acceptance 7: opening a credential and going back leaves updatedAt unchang
 
   await pressButton(/Deploy token/);
   await screen.findByRole('button', { name: 'Reveal' });
-  await act(async () => router.back());
+  await goBack();
 
   expect(getPathname()).toBe('/credentials');
   expect((await findCredential(database, credential.id))?.updatedAt).toBe(credential.updatedAt);

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createTestEnvironment } from '../create-test-environment';
 import { renderApp } from '../render-app';
-import { pressButton } from '../user-actions';
+import { pressButton, pressRadio } from '../user-actions';
 
 test('acceptance 11: exporting production writes sorted, correctly quoted lines', async () => {
   const { context, projectId, addValues, listSharedTexts } = await createTestEnvironment({
@@ -14,9 +14,9 @@ test('acceptance 11: exporting production writes sorted, correctly quoted lines'
   await renderApp({ context, path: `/projects/${projectId}` });
 
   await pressButton('Export .env');
-  await fireEvent.press(await screen.findByRole('radio', { name: /^Production/ }));
+  await pressRadio(/^Production/);
   await pressButton('Export production');
-  await fireEvent.press(await screen.findByRole('radio', { name: /^Standard/ }));
+  await pressRadio(/^Standard/);
   await pressButton('Export production');
 
   await waitFor(() =>

@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
 
 import { listPlans } from '@/db/repositories/plans';
 import { listProjectServices } from '@/db/repositories/project-services';
@@ -8,7 +7,7 @@ import { listVariables } from '@/db/repositories/variables';
 import { loadSampleData } from '../../dev/sample-data/load-sample-data';
 import { createTestContext } from '../create-test-context';
 import { renderApp } from '../render-app';
-import { enterText, pressButton } from '../user-actions';
+import { enterText, navigateTo, pressButton } from '../user-actions';
 
 test('acceptance 12: Wipe Data leaves every tab empty', async () => {
   const context = await createTestContext();
@@ -20,9 +19,9 @@ test('acceptance 12: Wipe Data leaves every tab empty', async () => {
   await pressButton('Wipe all data');
 
   expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
-  await act(() => router.navigate('/credentials'));
+  await navigateTo('/credentials');
   expect(await screen.findByText('No credentials yet')).toBeOnTheScreen();
-  await act(() => router.navigate('/costs'));
+  await navigateTo('/costs');
   expect(await screen.findByText('No costs yet')).toBeOnTheScreen();
   expect(await listProjectServices(database)).toEqual([]);
   expect(await listVariables(database)).toEqual([]);

@@ -1,21 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/db/repositories/settings';
 
 import type { TestContext } from '../create-test-context';
 import { renderApp } from '../render-app';
+import { pressButton, setSwitch } from '../user-actions';
 import { findFreePort } from './find-free-port';
 
-export const PAIRING_TOKEN_PATTERN = /^(\w{4}-){3}\w{4}$/;
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function setSwitch(name: string, value: boolean): Promise<void> {
-  // Testing Library does not give Android's native switch a role.
-  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
-}
+const PAIRING_TOKEN_PATTERN = /^(\w{4}-){3}\w{4}$/;
 
 /** Opens Settings on a device whose server would listen on a free loopback port. */
 export async function renderAssistantSettings(context: TestContext) {

@@ -1,9 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../render-app';
 import { selectMenuItem } from '../system-controls';
-import { enterText, pressButton } from '../user-actions';
+import { enterText, navigateTo, pressButton } from '../user-actions';
 import { createMarkerDevice, findMarker, MARKER } from './marker-device';
 
 test('a secret that passes through the screens is left in no store, log line or view', async () => {
@@ -22,7 +21,7 @@ test('a secret that passes through the screens is left in no store, log line or 
   await pressButton('Copy');
   await waitFor(() => expect(clipboard.text).toBe(`${MARKER}1`));
 
-  await act(async () => router.navigate(`/projects/environment/${device.environmentId}`));
+  await navigateTo(`/projects/environment/${device.environmentId}`);
   await selectMenuItem('Environment actions', 'Import .env');
   await enterText('.env text', `API_KEY=${MARKER}2`);
   await pressButton('Preview');
@@ -33,7 +32,7 @@ test('a secret that passes through the screens is left in no store, log line or 
   await waitFor(() => expect(fileSharing.sharedFiles).toHaveLength(1));
 
   for (const path of [`/projects/compare/${device.projectId}`, '/costs', '/settings']) {
-    await act(async () => router.navigate(path));
+    await navigateTo(path);
   }
 
   const renderedViews = JSON.stringify(screen.toJSON());

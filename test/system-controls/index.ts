@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Alert, Platform } from 'react-native';
 
+import { pressButton } from '../user-actions';
+
 /** Opens the menu whose trigger has `triggerLabel`, and selects an item. */
 export async function selectMenuItem(triggerLabel: string | RegExp, itemLabel: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name: triggerLabel }));
+  await pressButton(triggerLabel);
   await fireEvent.press(await screen.findByRole('menuitem', { name: itemLabel }));
 }
 
@@ -22,7 +24,7 @@ export async function pressAlertButton(buttonLabel: string) {
 /** Picks `date` (`YYYY-MM-DD`) in the date row that has `label`. */
 export async function pickDate(label: string, date: string) {
   if (Platform.OS === 'android') {
-    await fireEvent.press(await screen.findByRole('button', { name: label }));
+    await pressButton(label);
   }
   const picker = await screen.findByTestId(`date-picker-${label}`);
   await fireEvent(picker, 'valueChange', {}, new Date(`${date}T00:30:00`));

@@ -11,15 +11,15 @@ function layoutColumn(rowCount: number) {
 }
 
 describe('adjustViewport', () => {
-  it('keeps the viewport while the map fits', () => {
+  test('keeps the viewport while the map fits', () => {
     expect(adjustViewport(viewport, layoutColumn(1), layoutColumn(2), frame)).toEqual(viewport);
   });
 
-  it('fits a map that outgrows the frame', () => {
+  test('fits a map that outgrows the frame', () => {
     expect(adjustViewport(viewport, layoutColumn(2), layoutColumn(3), frame).scale).toBe(0.75);
   });
 
-  it('pans to an instance added to a map that was partly out of view', () => {
+  test('pans to an instance added to a map that was partly out of view', () => {
     expect(adjustViewport(viewport, layoutColumn(4), layoutColumn(5), frame)).toEqual({
       x: 0,
       y: -297,
@@ -27,7 +27,7 @@ describe('adjustViewport', () => {
     });
   });
 
-  it('pans back to a map that shrank out of view', () => {
+  test('pans back to a map that shrank out of view', () => {
     const bottomViewport = { ...viewport, y: -800 };
 
     expect(adjustViewport(bottomViewport, layoutColumn(9), layoutColumn(2), frame).y).toBe(-100.5);

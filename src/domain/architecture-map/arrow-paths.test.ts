@@ -3,7 +3,7 @@ import { formatArrowPaths } from './arrow-paths';
 import { layoutMap } from './layout-map';
 
 describe('formatArrowPaths', () => {
-  it('ends the line at the base of an arrowhead that touches the target', () => {
+  test('ends the line at the base of an arrowhead that touches the target', () => {
     const { arrows } = layoutMap(createTestMap([['a', 'b']], [['a', 'b']]));
 
     expect(formatArrowPaths(arrows)).toEqual({
@@ -12,7 +12,7 @@ describe('formatArrowPaths', () => {
     });
   });
 
-  it('rounds corners', () => {
+  test('rounds corners', () => {
     const { arrows } = layoutMap(createTestMap([['a', 'b']], [['b', 'a']]), []);
 
     expect(formatArrowPaths(arrows).lines).toBe(

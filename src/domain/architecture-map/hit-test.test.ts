@@ -8,7 +8,7 @@ const TOLERANCE = 22;
 const layout = layoutMap(createTestMap([['web', 'api'], []], [['web', 'api', 'HTTPS traffic']]));
 
 describe('findMapTarget', () => {
-  it.each([
+  test.each([
     ['inside an instance', { x: 20, y: 60 }, { kind: 'instance', id: 'web' }],
     ['just outside an instance', { x: 170, y: 190 }, { kind: 'instance', id: 'api' }],
     ['where an arrow meets an instance', { x: 88, y: 160 }, { kind: 'instance', id: 'api' }],

@@ -9,7 +9,7 @@ function listNodeIds({ nodes }: MapLayout): string[] {
 }
 
 describe('layoutMap', () => {
-  it('gives each environment a column, including an empty one', () => {
+  test('gives each environment a column, including an empty one', () => {
     const { columns } = layoutMap(createTestMap([['web'], []]));
 
     expect(columns).toMatchObject([
@@ -18,7 +18,7 @@ describe('layoutMap', () => {
     ]);
   });
 
-  it('puts a source above its target', () => {
+  test('puts a source above its target', () => {
     const map = createTestMap(
       [['db', 'api', 'web']],
       [
@@ -30,7 +30,7 @@ describe('layoutMap', () => {
     expect(listNodeIds(layoutMap(map))).toEqual(['web', 'api', 'db']);
   });
 
-  it('keeps a chain together and puts unconnected instances last', () => {
+  test('keeps a chain together and puts unconnected instances last', () => {
     const map = createTestMap(
       [['idle', 'a', 'x', 'b', 'y']],
       [
@@ -42,7 +42,7 @@ describe('layoutMap', () => {
     expect(listNodeIds(layoutMap(map))).toEqual(['a', 'b', 'x', 'y', 'idle']);
   });
 
-  it('lays out every instance of a cycle', () => {
+  test('lays out every instance of a cycle', () => {
     const map = createTestMap(
       [['a', 'b', 'c']],
       [
@@ -55,13 +55,13 @@ describe('layoutMap', () => {
     expect(listNodeIds(layoutMap(map))).toEqual(['a', 'b', 'c']);
   });
 
-  it('orders rows by orderingConnections', () => {
+  test('orders rows by orderingConnections', () => {
     const map = createTestMap([['db', 'api']], [['api', 'db']]);
 
     expect(listNodeIds(layoutMap(map, []))).toEqual(['db', 'api']);
   });
 
-  it('draws a straight arrow to the next row', () => {
+  test('draws a straight arrow to the next row', () => {
     const { arrows } = layoutMap(createTestMap([['a', 'b']], [['a', 'b']]));
 
     expect(arrows[0]?.points).toEqual([
@@ -70,7 +70,7 @@ describe('layoutMap', () => {
     ]);
   });
 
-  it('draws a straight arrow to the same row of the next column', () => {
+  test('draws a straight arrow to the same row of the next column', () => {
     const { arrows } = layoutMap(createTestMap([['a'], ['b']], [['a', 'b']]));
 
     expect(arrows[0]?.points).toEqual([
@@ -79,7 +79,7 @@ describe('layoutMap', () => {
     ]);
   });
 
-  it('routes an arrow that skips a row through the gutter', () => {
+  test('routes an arrow that skips a row through the gutter', () => {
     const { arrows } = layoutMap(
       createTestMap(
         [['a', 'b', 'c']],
@@ -98,7 +98,7 @@ describe('layoutMap', () => {
     ]);
   });
 
-  it('omits a connection whose instance is not on the map', () => {
+  test('omits a connection whose instance is not on the map', () => {
     expect(layoutMap(createTestMap([['a']], [['a', 'missing']])).arrows).toEqual([]);
   });
 });
@@ -148,7 +148,7 @@ describe('layoutMap on any map', () => {
     );
   }
 
-  it('passes no arrow through an instance', () => {
+  test('passes no arrow through an instance', () => {
     assertNoViolations((layout) =>
       listOverlaps(
         listArrowSegments(layout),
@@ -157,14 +157,14 @@ describe('layoutMap on any map', () => {
     );
   });
 
-  it('covers no instance or other label with a label', () => {
+  test('covers no instance or other label with a label', () => {
     assertNoViolations((layout) => {
       const labelRects = listLabelRects(layout);
       return listOverlaps(labelRects, [...labelRects, ...layout.nodes.map(({ rect }) => rect)]);
     });
   });
 
-  it('draws no two arrows along the same line', () => {
+  test('draws no two arrows along the same line', () => {
     assertNoViolations((layout) => {
       const segments = listArrowSegments(layout);
       const horizontal = segments
@@ -177,13 +177,13 @@ describe('layoutMap on any map', () => {
     });
   });
 
-  it('uses only horizontal and vertical segments', () => {
+  test('uses only horizontal and vertical segments', () => {
     assertNoViolations((layout) =>
       listArrowSegments(layout).filter(({ width, height }) => width > 0 && height > 0),
     );
   });
 
-  it('starts each arrow at its source and ends it at its target', () => {
+  test('starts each arrow at its source and ends it at its target', () => {
     assertNoViolations(({ nodes, arrows }) => {
       const rects = new Map(nodes.map(({ instance, rect }) => [instance.id, rect]));
       return arrows.filter(({ connection, points }) =>
@@ -195,7 +195,7 @@ describe('layoutMap on any map', () => {
     });
   });
 
-  it('keeps arrows and labels within its width and height', () => {
+  test('keeps arrows and labels within its width and height', () => {
     assertNoViolations((layout) =>
       [...listArrowSegments(layout), ...listLabelRects(layout)].filter(
         ({ x, y, width, height }) =>

@@ -4,14 +4,14 @@ import { layoutThumbnail } from './layout-thumbnail';
 const maxSize = { width: 360, height: 200 };
 
 describe('layoutThumbnail', () => {
-  it('centers a small map and shrinks to its height', () => {
+  test('centers a small map and shrinks to its height', () => {
     expect(layoutThumbnail(createTestMap([['a']]), maxSize, 10)).toMatchObject({
       viewport: { x: 103, y: 10, scale: 0.875 },
       height: 121.5,
     });
   });
 
-  it('omits the instances and arrows below the visible area', () => {
+  test('omits the instances and arrows below the visible area', () => {
     const map = createTestMap(
       [['a', 'b', 'c', 'd']],
       [

@@ -4,33 +4,33 @@ import { listTemplateServices, PROJECT_TEMPLATES } from './project-templates';
 const services = listBuiltInServices();
 
 describe('built-in catalog', () => {
-  it('has more than 400 services', () => {
+  test('has more than 400 services', () => {
     expect(services.length).toBeGreaterThan(400);
   });
 
-  it('has no duplicate ID', () => {
+  test('has no duplicate ID', () => {
     expect(new Set(services.map(({ id }) => id)).size).toBe(services.length);
   });
 
-  it('has no duplicate name', () => {
+  test('has no duplicate name', () => {
     expect(new Set(services.map(({ name }) => name.toLowerCase())).size).toBe(services.length);
   });
 
-  it('uses lower-case slugs as IDs', () => {
+  test('uses lower-case slugs as IDs', () => {
     expect(services.filter(({ id }) => !/^[a-z0-9]+(-[a-z0-9]+)*$/.test(id))).toEqual([]);
   });
 
-  it('uses exactly the nine categories', () => {
+  test('uses exactly the nine categories', () => {
     expect(new Set(services.map(({ category }) => category))).toEqual(new Set(SERVICE_CATEGORIES));
   });
 
-  it('is sorted by name', () => {
+  test('is sorted by name', () => {
     const names = services.map(({ name }) => name);
 
     expect(names).toEqual([...names].sort(new Intl.Collator('en').compare));
   });
 
-  it.each([
+  test.each([
     ['aws', 'AWS'],
     ['aws-s3', 'Amazon S3'],
     ['azure', 'Microsoft Azure'],
@@ -44,13 +44,13 @@ describe('built-in catalog', () => {
     expect(findBuiltInService(id)?.name).toBe(expectedName);
   });
 
-  it('returns undefined for an unknown ID', () => {
+  test('returns undefined for an unknown ID', () => {
     expect(findBuiltInService('constructor')).toBeUndefined();
   });
 });
 
 describe('project templates', () => {
-  it.each(PROJECT_TEMPLATES)('$name refers only to built-in services', (template) => {
+  test.each(PROJECT_TEMPLATES)('$name refers only to built-in services', (template) => {
     expect(listTemplateServices(template).map(({ id }) => id)).toEqual(template.serviceIds);
   });
 });

@@ -9,7 +9,7 @@ import {
 const index = createCatalogIndex(listBuiltInServices());
 
 describe('searchCatalog', () => {
-  it.each([
+  test.each([
     ['postgres', 'postgresql'],
     ['k8s', 'kubernetes'],
     ['next js', 'nextjs'],
@@ -22,43 +22,43 @@ describe('searchCatalog', () => {
     expect(searchCatalog(index, query)[0]?.id).toBe(expectedId);
   });
 
-  it('ranks an exact alias before a substring of a name', () => {
+  test('ranks an exact alias before a substring of a name', () => {
     expect(searchCatalog(index, 'gpt').map(({ id }) => id)).toEqual(['openai', 'chatgpt']);
   });
 
-  it('returns every service for a blank query', () => {
+  test('returns every service for a blank query', () => {
     expect(searchCatalog(index, ' ')).toEqual(listBuiltInServices());
   });
 
-  it('restricts matches to a category', () => {
+  test('restricts matches to a category', () => {
     expect(searchCatalog(index, 'amazon', 'vps').map(({ id }) => id)).toEqual(['aws-lightsail']);
   });
 });
 
 describe('findServiceByName', () => {
-  it('resolves an alias', () => {
+  test('resolves an alias', () => {
     expect(findServiceByName(index, 'Postgres')?.id).toBe('postgresql');
   });
 
-  it('does not resolve a partial name', () => {
+  test('does not resolve a partial name', () => {
     expect(findServiceByName(index, 'Verc')).toBeUndefined();
   });
 
-  it('does not choose among services that share an alias', () => {
+  test('does not choose among services that share an alias', () => {
     expect(findServiceByName(index, 'email')).toBeUndefined();
   });
 });
 
 describe('listNearMatches', () => {
-  it('suggests the service for a misspelled name', () => {
+  test('suggests the service for a misspelled name', () => {
     expect(listNearMatches(index, 'Supabsae')[0]?.id).toBe('supabase');
   });
 
-  it('returns at most five services', () => {
+  test('returns at most five services', () => {
     expect(listNearMatches(index, 'amazon')).toHaveLength(5);
   });
 
-  it('suggests nothing for an unrelated name', () => {
+  test('suggests nothing for an unrelated name', () => {
     expect(listNearMatches(index, 'zzzzqqqq')).toEqual([]);
   });
 });

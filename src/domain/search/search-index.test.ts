@@ -19,7 +19,7 @@ function searchKinds(entries: SearchEntry[], query: string): string[] {
 }
 
 describe('querySearchIndex', () => {
-  it('ranks exact, then prefix, then substring matches', () => {
+  test('ranks exact, then prefix, then substring matches', () => {
     expect(searchNames(['A rapid app', 'API gateway', 'Blog', 'API'], 'api')).toEqual([
       'API',
       'API gateway',
@@ -27,11 +27,11 @@ describe('querySearchIndex', () => {
     ]);
   });
 
-  it('orders matches of equal rank by name', () => {
+  test('orders matches of equal rank by name', () => {
     expect(searchNames(['web c', 'Web B', 'web a'], 'web')).toEqual(['web a', 'Web B', 'web c']);
   });
 
-  it.each([
+  test.each([
     ['Café', 'CAFE'],
     ['Cafe', 'café'],
     ['Cafe\u0301', 'caf\u00e9'],
@@ -44,7 +44,7 @@ describe('querySearchIndex', () => {
     expect(searchNames([name], query)).toEqual([name]);
   });
 
-  it.each([
+  test.each([
     ['%', '100%'],
     ['_', 'a_b'],
     ['.*', 'x.*'],
@@ -53,17 +53,17 @@ describe('querySearchIndex', () => {
     expect(searchNames(['100%', 'a_b', 'x.*', 'c\\d', 'axb'], query)).toEqual([expectedName]);
   });
 
-  it('returns nothing for a blank query', () => {
+  test('returns nothing for a blank query', () => {
     expect(searchNames(['Blog'], '  ')).toEqual([]);
   });
 
-  it('orders groups by kind when their best matches tie', () => {
+  test('orders groups by kind when their best matches tie', () => {
     const entries = [createCredential('Blog key'), createProject('Blog site')];
 
     expect(searchKinds(entries, 'blog')).toEqual(['project', 'credential']);
   });
 
-  it('puts the group with the best match first', () => {
+  test('puts the group with the best match first', () => {
     const entries = [createProject('My blog'), createCredential('Blog')];
 
     expect(searchKinds(entries, 'blog')).toEqual(['credential', 'project']);

@@ -2,13 +2,13 @@ import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 
 import { addDays, splitDate, toUtcMidnight } from '../dates/calendar-date';
+import type { PlanPeriod } from '../records/plan';
 import { listOccurrences } from './occurrences';
-import type { BillingPeriod } from './spend-types';
 
 const dateArbitrary = fc.integer({ min: 0, max: 2000 }).map((days) => addDays('2023-12-01', days));
 
 /** RFC 5545 skips a missing day, so clamping is written as "the last of days 28 to `day`". */
-function createRule(period: BillingPeriod, startDate: string): RRule {
+function createRule(period: PlanPeriod, startDate: string): RRule {
   const dtstart = new Date(toUtcMidnight(startDate));
   if (period === 'week') return new RRule({ freq: RRule.WEEKLY, dtstart });
   const { day } = splitDate(startDate);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listConnections } from '@/db/repositories/connections';
 import { deleteInstance } from '@/db/repositories/instances';
@@ -8,12 +8,12 @@ import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { renderMap, tapMap } from '../../../test/render-map';
-import { pressButton } from '../../../test/user-actions';
+import { pressButton, pressRadio } from '../../../test/user-actions';
 
 const SOURCE_HINT = 'Tap the instance to connect from';
 
 describe('architecture map', () => {
-  it('opens from the project, and creates instances from its services', async () => {
+  test('opens from the project, and creates instances from its services', async () => {
     const context = await createTestContext();
     const { projectId } = await createTestStack(context.database);
     await renderApp({ context, path: `/projects/${projectId}` });
@@ -25,7 +25,7 @@ describe('architecture map', () => {
     expect(await screen.findByRole('button', { name: 'Vercel' })).toBeOnTheScreen();
   });
 
-  it('describes the canvas to screen readers', async () => {
+  test('describes the canvas to screen readers', async () => {
     await renderMap();
 
     expect(
@@ -33,7 +33,7 @@ describe('architecture map', () => {
     ).toBeOnTheScreen();
   });
 
-  it('reads each connection in the list', async () => {
+  test('reads each connection in the list', async () => {
     await renderMap();
 
     await pressButton('Show as list');
@@ -43,7 +43,7 @@ describe('architecture map', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says when the project is deleted while it is open', async () => {
+  test('says when the project is deleted while it is open', async () => {
     const { database, projectId } = await renderMap();
 
     await act(() => deleteProject(database, projectId));
@@ -53,7 +53,7 @@ describe('architecture map', () => {
 });
 
 describe('connect mode', () => {
-  it('connects the first instance tapped to the second', async () => {
+  test('connects the first instance tapped to the second', async () => {
     const { database, api, db } = await renderMap();
 
     await pressButton('Connect');
@@ -66,18 +66,18 @@ describe('connect mode', () => {
     );
   });
 
-  it('connects instances from the list', async () => {
+  test('connects instances from the list', async () => {
     await renderMap();
 
     await pressButton('Show as list');
     await pressButton('Connect');
-    await fireEvent.press(await screen.findByRole('radio', { name: 'db' }));
-    await fireEvent.press(await screen.findByRole('radio', { name: 'api' }));
+    await pressRadio('db');
+    await pressRadio('api');
 
     expect(await screen.findByText('db to api')).toBeOnTheScreen();
   });
 
-  it('deselects the source instead of connecting it to itself', async () => {
+  test('deselects the source instead of connecting it to itself', async () => {
     const { database } = await renderMap();
 
     await pressButton('Connect');
@@ -89,7 +89,7 @@ describe('connect mode', () => {
     expect(await listConnections(database)).toHaveLength(1);
   });
 
-  it('refuses a duplicate connection', async () => {
+  test('refuses a duplicate connection', async () => {
     await renderMap();
 
     await pressButton('Connect');
@@ -99,7 +99,7 @@ describe('connect mode', () => {
     expect(await screen.findByText('These instances are already connected.')).toBeOnTheScreen();
   });
 
-  it('asks for a new source when the selected one is deleted', async () => {
+  test('asks for a new source when the selected one is deleted', async () => {
     const { database, db } = await renderMap();
     await pressButton('Connect');
     await tapMap('db');

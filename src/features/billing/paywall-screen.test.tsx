@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestContext } from '../../../test/create-test-context';
 import { renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
 
 async function openPaywall(billingState = {}) {
   const context = await createTestContext();
@@ -9,10 +10,6 @@ async function openPaywall(billingState = {}) {
   const app = await renderApp({ context, path: '/settings' });
   await pressButton(/Stacktally Pro/);
   return app;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows Pro as active after a purchase', async () => {

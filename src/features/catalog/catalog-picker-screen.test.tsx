@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createCustomService, listCustomServices } from '@/db/repositories/custom-services';
 
@@ -6,7 +6,7 @@ import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { pressAlertButton, selectMenuItem } from '../../../test/system-controls';
-import { enterText, pressButton } from '../../../test/user-actions';
+import { enterText, pressButton, pressCheckbox, pressRadio } from '../../../test/user-actions';
 
 async function openCatalog() {
   const context = await createTestContext();
@@ -19,7 +19,7 @@ async function openCatalog() {
 
 async function selectService(searchText: string, name: RegExp) {
   await enterText('Search the catalog', searchText);
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+  await pressCheckbox(name);
 }
 
 test('attaches services selected across several searches', async () => {
@@ -41,7 +41,7 @@ test('marks an attached service and does not offer it again', async () => {
 test('offers to widen a search that the category hides', async () => {
   await openCatalog();
   await enterText('Search the catalog', 'stripe');
-  await fireEvent.press(screen.getByRole('radio', { name: 'Database' }));
+  await pressRadio('Database');
   await pressButton('Search all categories');
   expect(await screen.findByRole('checkbox', { name: /^Stripe/ })).toBeOnTheScreen();
 });

@@ -14,22 +14,25 @@ const imagePaths = new Map(
 );
 
 describe('generated service logos', () => {
-  it('cover at least 85% of the catalog', () => {
+  test('cover at least 85% of the catalog', () => {
     const services = listBuiltInServices();
     const coveredCount = services.filter(({ id }) => imagePaths.has(id)).length;
 
     expect(coveredCount / services.length).toBeGreaterThanOrEqual(0.85);
   });
 
-  it('refer only to images that exist', () => {
+  test('refer only to images that exist', () => {
     expect([...imagePaths.values()].filter((imagePath) => !existsSync(imagePath))).toEqual([]);
   });
 
-  it('credit no non-commercial or no-derivatives license', () => {
+  test('credit no non-commercial or no-derivatives license', () => {
     expect(logoCredits.filter(({ license }) => /-N[CD]/.test(license))).toEqual([]);
   });
 
-  it.each(['sass', 'tauri', 'vue', 'lets-encrypt'])('omit the non-commercial logo of %s', (id) => {
-    expect(imagePaths.has(id)).toBe(false);
-  });
+  test.each(['sass', 'tauri', 'vue', 'lets-encrypt'])(
+    'omit the non-commercial logo of %s',
+    (id) => {
+      expect(imagePaths.has(id)).toBe(false);
+    },
+  );
 });

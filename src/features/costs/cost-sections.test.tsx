@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCostsContext, pressButton } from '../../../test/cost-screens';
+import { createCostsContext } from '../../../test/cost-screens';
 import { renderApp } from '../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../test/seed-costs';
+import { pressButton } from '../../../test/user-actions';
 
 test('Project Detail shows the monthly spend beside the actual total of 30 days', async () => {
   const { context, database, projectId, projectServiceId } = await createCostsContext();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { deleteCredential } from '@/db/repositories/credentials';
 import { createCredential } from '@/operations/credentials/save-credential';
@@ -6,6 +6,7 @@ import { createCredential } from '@/operations/credentials/save-credential';
 import { createTestContext } from '../../../test/create-test-context';
 import { createCredentialFixture } from '../../../test/credential-fixtures';
 import { renderApp } from '../../../test/render-app';
+import { enterText, pressRadio } from '../../../test/user-actions';
 
 async function openList() {
   const { context, credential } = await createCredentialFixture({
@@ -36,25 +37,25 @@ test('shows expiry badges', async () => {
 
 test('filters by the search text', async () => {
   await openList();
-  await fireEvent.changeText(screen.getByLabelText('Search credentials'), 'BILL');
+  await enterText('Search credentials', 'BILL');
   expect(listVisibleNames()).toEqual(['Stripe key']);
 });
 
 test('says when nothing matches', async () => {
   await openList();
-  await fireEvent.changeText(screen.getByLabelText('Search credentials'), 'zzz');
+  await enterText('Search credentials', 'zzz');
   expect(screen.getByText('No results')).toBeOnTheScreen();
 });
 
 test('filters by a tag chip', async () => {
   await openList();
-  await fireEvent.press(screen.getByRole('radio', { name: 'ci' }));
+  await pressRadio('ci');
   expect(listVisibleNames()).toEqual(['Deploy token']);
 });
 
 test('returns to All when the selected tag no longer exists', async () => {
   const { database, credential } = await openList();
-  await fireEvent.press(screen.getByRole('radio', { name: 'ci' }));
+  await pressRadio('ci');
   await act(() => deleteCredential(database, credential.id));
   expect(await screen.findByRole('radio', { name: 'All', checked: true })).toBeOnTheScreen();
 });

@@ -1,16 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getSettings } from '@/db/repositories/settings';
 
-import {
-  createCredentialFixture,
-  CREDENTIAL_NAME,
-  leaveAndResumeApp,
-} from '../../../test/credential-fixtures';
+import { createCredentialFixture, CREDENTIAL_NAME } from '../../../test/credential-fixtures';
 import { renderApp } from '../../../test/render-app';
 import { pressAlertButton } from '../../../test/system-controls';
-import { pressButton } from '../../../test/user-actions';
+import {
+  enterText,
+  goBack,
+  leaveAndResumeApp,
+  navigateTo,
+  pressButton,
+  setSwitch,
+} from '../../../test/user-actions';
 
 const LOCKED_TITLE = 'Credentials are locked';
 
@@ -20,10 +22,6 @@ async function launchLocked(path: string, authenticationState = {}) {
   Object.assign(authentication, authenticationState);
   const app = await renderApp({ context, path: path.replace(':id', credential.id) });
   return { ...app, authentication, credential };
-}
-
-async function navigateTo(path: string) {
-  await act(async () => router.navigate(path));
 }
 
 describe('the Credentials tab', () => {
@@ -55,7 +53,7 @@ describe('the Credentials tab', () => {
     await pressButton('Edit credential');
     await screen.findByText('Replace value');
     await pressButton('Close');
-    await act(async () => router.back());
+    await goBack();
     await screen.findByText('All credentials');
     expect(authentication.promptCount).toBe(1);
   });
@@ -125,17 +123,13 @@ describe('other ways to a credential', () => {
 
   test('the editor keeps its input while the user is in another app', async () => {
     const { dependencies } = await launchLocked('/sheets/credential');
-    await fireEvent.changeText(await screen.findByLabelText('Value'), 'typed value');
+    await enterText('Value', 'typed value');
     await leaveAndResumeApp(dependencies);
     expect(await screen.findByLabelText('Value')).toHaveDisplayValue('typed value');
   });
 });
 
 describe('the lock switch', () => {
-  async function setLock(isOn: boolean) {
-    await fireEvent(await screen.findByLabelText('Lock credentials'), 'valueChange', isOn);
-  }
-
   async function launchUnlocked(authenticationState = {}) {
     const { context, dependencies } = await createCredentialFixture();
     Object.assign(dependencies.authentication, authenticationState);
@@ -144,14 +138,14 @@ describe('the lock switch', () => {
 
   test('turns the lock on', async () => {
     const { dependencies } = await launchUnlocked();
-    await setLock(true);
+    await setSwitch('Lock credentials', true);
     await navigateTo('/credentials');
     await waitFor(() => expect(dependencies.authentication.promptCount).toBe(1));
   });
 
   test('refuses to turn the lock on without a passcode', async () => {
     const { database } = await launchUnlocked({ method: 'none' });
-    await setLock(true);
+    await setSwitch('Lock credentials', true);
     expect((await pressAlertButton('Cancel')).title).toBe('Set a device passcode first');
     expect((await getSettings(database)).lockCredentials).toBe(false);
   });
@@ -164,7 +158,7 @@ describe('the lock switch', () => {
     'turning it off with the prompt result %s leaves lockCredentials %s',
     async (result, expected) => {
       const { authentication, database } = await launchLocked('/settings', { result });
-      await setLock(false);
+      await setSwitch('Lock credentials', false);
       await act(() => jest.advanceTimersByTimeAsync(100));
       expect(authentication.promptCount).toBe(1);
       expect((await getSettings(database)).lockCredentials).toBe(expected);

@@ -3,17 +3,17 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { getSettings, updateSettings } from '@/db/repositories/settings';
 
 import { createTestContext } from '../../../test/create-test-context';
+import type { TestDependencies } from '../../../test/create-test-dependencies';
 import { FakeTcpListener } from '../../../test/fakes/fake-tcp-listener';
 import {
-  pressButton,
   readPairingToken,
   renderAssistantSettings,
-  setSwitch,
   startPairing,
 } from '../../../test/mcp/render-assistant';
 import { exchangeToken, sendRequest } from '../../../test/mcp/send-request';
 import { renderApp } from '../../../test/render-app';
 import { pressAlertButton } from '../../../test/system-controls';
+import { leaveAndResumeApp, pressButton, setSwitch } from '../../../test/user-actions';
 
 async function renderWithFakeListener({
   isPro = true,
@@ -35,7 +35,7 @@ async function renderPairing() {
   return { ...app, pairingToken: await startPairing() };
 }
 
-async function advanceTime({ clock }, durationMs) {
+async function advanceTime({ clock }: TestDependencies, durationMs: number) {
   clock.advance(durationMs);
   await act(() => jest.advanceTimersByTimeAsync(1000));
 }
@@ -117,8 +117,7 @@ describe('Pair client', () => {
     const { dependencies } = await renderWithFakeListener();
     await pressButton('Pair client');
     const pairingToken = await readPairingToken();
-    await act(async () => dependencies.appState.setStatus('background'));
-    await act(async () => dependencies.appState.setStatus('active'));
+    await leaveAndResumeApp(dependencies);
     expect(await readPairingToken()).toBe(pairingToken);
   });
 

@@ -1,9 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
-import { createCredentialFixture, leaveAndResumeApp } from '../../../test/credential-fixtures';
+import { createCredentialFixture } from '../../../test/credential-fixtures';
 import { renderApp } from '../../../test/render-app';
-import { pressButton } from '../../../test/user-actions';
+import { goBack, leaveAndResumeApp, pressButton } from '../../../test/user-actions';
 
 const DENIED_TITLE = 'Notifications are off';
 
@@ -64,7 +63,7 @@ test('closes an open sheet for a tapped notification and leaves the list below i
   await pressButton(/Stacktally Pro/);
   await act(async () => dependencies.notifications.emitTap(`/credentials/${credential.id}`));
   await screen.findByRole('button', { name: 'Reveal' });
-  await act(async () => router.back());
+  await goBack();
   expect(getPathname()).toBe('/credentials');
   expect(screen.getAllByText('All credentials', { includeHiddenElements: true })).toHaveLength(1);
 });

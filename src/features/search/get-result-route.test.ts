@@ -16,7 +16,7 @@ const variable: VariableEntry = {
 };
 
 describe('getResultRoute', () => {
-  it.each([
+  test.each([
     ['its credential', { credentialId: 'c1', projectServiceId: 's1' }, '/projects/credential/c1'],
     ['its service, without a credential', { projectServiceId: 's1' }, '/projects/service/s1'],
     ['its environment, without either', {}, '/projects/environment/e1'],

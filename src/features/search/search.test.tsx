@@ -1,5 +1,4 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import { createInstance } from '@/db/repositories/instances';
 import { updateSettings } from '@/db/repositories/settings';
@@ -9,7 +8,7 @@ import { createCredential } from '@/operations/credentials/save-credential';
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
-import { enterText, pressButton } from '../../../test/user-actions';
+import { enterText, goBack, pressButton } from '../../../test/user-actions';
 
 async function renderSearch(searchText: string, { lockCredentials = false } = {}) {
   const context = await createTestContext();
@@ -33,7 +32,7 @@ function withinResults() {
 }
 
 describe('search', () => {
-  it('lists matches under a heading for each kind', async () => {
+  test('lists matches under a heading for each kind', async () => {
     await renderSearch('mail');
 
     await screen.findByText('MAIL_FROM');
@@ -48,13 +47,13 @@ describe('search', () => {
     ]);
   });
 
-  it('says when nothing matches', async () => {
+  test('says when nothing matches', async () => {
     await renderSearch('%');
 
     expect(await screen.findByText('No results')).toBeOnTheScreen();
   });
 
-  it('opens an instance in its editor', async () => {
+  test('opens an instance in its editor', async () => {
     await renderSearch('worker');
 
     await pressButton(/mail-worker/);
@@ -62,17 +61,17 @@ describe('search', () => {
     expect(await screen.findByLabelText('Name')).toHaveDisplayValue('mail-worker');
   });
 
-  it('returns to the results after Back', async () => {
+  test('returns to the results after Back', async () => {
     const { getPathname, projectServiceId } = await renderSearch('verc');
     await pressButton(/^Vercel/);
     await waitFor(() => expect(getPathname()).toBe(`/projects/service/${projectServiceId}`));
 
-    await act(async () => router.back());
+    await goBack();
 
     expect(screen.getByLabelText('Search')).toHaveDisplayValue('verc');
   });
 
-  it('shows a record that is added during the search', async () => {
+  test('shows a record that is added during the search', async () => {
     const { database, envGroupId } = await renderSearch('port');
     await screen.findByText('No results');
 
@@ -81,7 +80,7 @@ describe('search', () => {
     expect(await screen.findByText('PORT')).toBeOnTheScreen();
   });
 
-  it('hides credential names while the lock is on', async () => {
+  test('hides credential names while the lock is on', async () => {
     await renderSearch('mail', { lockCredentials: true });
 
     await screen.findByText('MAIL_FROM');
@@ -89,7 +88,7 @@ describe('search', () => {
     expect(screen.queryByText('Mail token')).not.toBeOnTheScreen();
   });
 
-  it('continues in the credentials list after one prompt', async () => {
+  test('continues in the credentials list after one prompt', async () => {
     const { dependencies, getPathname } = await renderSearch('mail', { lockCredentials: true });
 
     await pressButton(/Search credentials too/);

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { deletePayment, listPayments } from '@/db/repositories/payments';
 import { listPlans } from '@/db/repositories/plans';
 import { listProjectServices } from '@/db/repositories/project-services';
@@ -139,11 +141,13 @@ test('a plan does not reuse the ID of a deleted payment that had its key', async
   const { callTool, database } = await createToolContext();
   await callTool('log_cost', { ...USAGE, idempotencyKey: 'INV-1' });
   const [payment] = await listPayments(database);
+  assert(payment);
   await deletePayment(database, payment.id);
 
   await callTool('log_cost', { ...PLAN, idempotencyKey: 'INV-1' });
 
   const [plan] = await listPlans(database);
+  assert(plan);
   expect(plan.id).not.toBe(payment.id);
 });
 

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { listCredentials, updateCredentialFields } from '@/db/repositories/credentials';
 import { updateSettings } from '@/db/repositories/settings';
 import { listVariables } from '@/db/repositories/variables';
@@ -12,6 +14,7 @@ async function createContextWithCredential(aiCredentialAccessGlobal: boolean, ai
   const context = await createToolContext();
   await context.callTool('add_variables', { ...DESTINATION, variables: [SECRET] });
   const [credential] = await listCredentials(context.database);
+  assert(credential);
   await updateCredentialFields(context.database, credential.id, {
     aiAccess,
     expiresAt: '2027-03-01',

@@ -7,7 +7,7 @@ import { createTestStack } from '../../../test/create-test-stack';
 import { createServiceInstances } from './create-service-instances';
 
 describe('createServiceInstances', () => {
-  it('adds an instance named after each service', async () => {
+  test('adds an instance named after each service', async () => {
     const context = await createTestContext();
     const { projectId, environmentId, projectServiceId } = await createTestStack(context.database);
 
@@ -18,7 +18,7 @@ describe('createServiceInstances', () => {
     ]);
   });
 
-  it('adds each instance once when called twice', async () => {
+  test('adds each instance once when called twice', async () => {
     const context = await createTestContext();
     const { projectId } = await createTestStack(context.database);
 
@@ -27,7 +27,7 @@ describe('createServiceInstances', () => {
     expect(await listInstances(context.database)).toHaveLength(1);
   });
 
-  it('rejects a project without environments', async () => {
+  test('rejects a project without environments', async () => {
     const context = await createTestContext();
     const { projectId, environmentId } = await createTestStack(context.database);
     await deleteEnvironment(context.database, environmentId);

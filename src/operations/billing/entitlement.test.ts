@@ -1,10 +1,10 @@
 import { insertProject, listProjects } from '@/db/repositories/projects';
 import { getSettings } from '@/db/repositories/settings';
 
-import { createTestContext } from '../../../test/create-test-context';
+import { createTestContext, type TestContext } from '../../../test/create-test-context';
 import { purchasePro, restorePurchase, watchEntitlement } from './entitlement';
 
-async function readEntitlement({ database }) {
+async function readEntitlement({ database }: TestContext) {
   await new Promise(setImmediate);
   return (await getSettings(database)).entitlement;
 }
@@ -14,12 +14,15 @@ test.each([
   ['pending', 'free'],
   ['cancelled', 'free'],
   ['failed', 'free'],
-])('a %s purchase leaves the entitlement at %s', async (purchaseResult, expectedEntitlement) => {
-  const context = await createTestContext();
-  context.dependencies.billing.purchaseResult = purchaseResult;
-  await purchasePro(context);
-  expect(await readEntitlement(context)).toBe(expectedEntitlement);
-});
+] as const)(
+  'a %s purchase leaves the entitlement at %s',
+  async (purchaseResult, expectedEntitlement) => {
+    const context = await createTestContext();
+    context.dependencies.billing.purchaseResult = purchaseResult;
+    await purchasePro(context);
+    expect(await readEntitlement(context)).toBe(expectedEntitlement);
+  },
+);
 
 test('restores a purchase made on another device', async () => {
   const context = await createTestContext();

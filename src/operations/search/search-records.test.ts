@@ -27,7 +27,7 @@ async function setUpSearch() {
 }
 
 describe('loadSearchIndex', () => {
-  it('indexes all five kinds of record', async () => {
+  test('indexes all five kinds of record', async () => {
     const { database, environmentId, envGroupId, addCredential, search } = await setUpSearch();
     await createInstance(database, { environmentId, name: 'cache' });
     await createVariable(database, { envGroupId, key: 'CACHE_URL' });
@@ -44,7 +44,7 @@ describe('loadSearchIndex', () => {
     ]);
   });
 
-  it('says where a variable is', async () => {
+  test('says where a variable is', async () => {
     const { database, envGroupId, projectServiceId, search } = await setUpSearch();
     await createVariable(database, { envGroupId, projectServiceId, key: 'PORT' });
 
@@ -58,7 +58,7 @@ describe('loadSearchIndex', () => {
     ]);
   });
 
-  it('does not search values', async () => {
+  test('does not search values', async () => {
     const { database, envGroupId, addCredential, search } = await setUpSearch();
     await createVariable(database, { envGroupId, key: 'MODE', value: 'plain-value' });
     await addCredential('Token');
@@ -66,7 +66,7 @@ describe('loadSearchIndex', () => {
     expect(await search('-value')).toEqual([]);
   });
 
-  it('omits the records of a deleted project', async () => {
+  test('omits the records of a deleted project', async () => {
     const { database, projectId, envGroupId, search } = await setUpSearch();
     await createVariable(database, { envGroupId, key: 'VERCEL_URL' });
     await deleteProject(database, projectId);
@@ -74,7 +74,7 @@ describe('loadSearchIndex', () => {
     expect(await search('vercel')).toEqual([]);
   });
 
-  it('drops the reference from a variable to a deleted credential', async () => {
+  test('drops the reference from a variable to a deleted credential', async () => {
     const { database, envGroupId, addCredential, search } = await setUpSearch();
     const { id: credentialId } = await addCredential('Token');
     await createVariable(database, { envGroupId, credentialId, key: 'API_KEY' });
@@ -85,14 +85,14 @@ describe('loadSearchIndex', () => {
 });
 
 describe('searchRecordsForAssistant', () => {
-  it('finds no credential while global access is off', async () => {
+  test('finds no credential while global access is off', async () => {
     const { addCredential, searchAsAssistant } = await setUpSearch();
     await addCredential('Token');
 
     expect(await searchAsAssistant('token')).toEqual([]);
   });
 
-  it('omits a credential whose own access is off', async () => {
+  test('omits a credential whose own access is off', async () => {
     const { database, addCredential, searchAsAssistant } = await setUpSearch();
     await updateSettings(database, { aiCredentialAccessGlobal: true });
     await addCredential('Shared token');
@@ -101,7 +101,7 @@ describe('searchRecordsForAssistant', () => {
     expect(await searchAsAssistant('token')).toMatchObject([{ name: 'Shared token' }]);
   });
 
-  it('drops the reference from a variable to a hidden credential', async () => {
+  test('drops the reference from a variable to a hidden credential', async () => {
     const { database, envGroupId, addCredential, searchAsAssistant } = await setUpSearch();
     const { id: credentialId } = await addCredential('Token');
     await createVariable(database, { envGroupId, credentialId, key: 'API_KEY' });

@@ -1,28 +1,24 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import type { SqlDriver } from '@/platform/sql/sql-driver';
 
 import { loadSampleData } from '../../../dev/sample-data/load-sample-data';
 import { createTestContext } from '../../../test/create-test-context';
+import { createTemporaryDatabasePath, readDatabaseFiles } from '../../../test/temporary-database';
 import { loadWipeRequest, saveWipeRequest, wipeDevice } from './wipe-device';
 
-let directory;
-
-beforeEach(() => void (directory = mkdtempSync(join(tmpdir(), 'stacktally-'))));
-afterEach(() => rmSync(directory, { recursive: true }));
-
-async function createUsedDevice() {
-  const context = await createTestContext({ databasePath: join(directory, 'stacktally.db') });
+async function createUsedDevice(databasePath?: string) {
+  const context = await createTestContext({ databasePath });
   await loadSampleData(context, context.dependencies.billing);
   return context;
 }
 
 /** Reads the tables from SQLite itself, so a table added later is covered. */
-async function listTableNames(driver) {
-  return (await driver.query("select name from sqlite_schema where type = 'table'", [])).flat();
+async function listTableNames(driver: SqlDriver) {
+  return (await driver.query("select name from sqlite_schema where type = 'table'", []))
+    .flat()
+    .map(String);
 }
 
-async function insertPlaceholderRow(driver, tableName) {
+async function insertPlaceholderRow(driver: SqlDriver, tableName: string) {
   const columns = await driver.query('select name from pragma_table_info(?)', [tableName]);
   const values = columns.map(() => '1').join(', ');
   await driver.execute(`insert or ignore into "${tableName}" values (${values})`);
@@ -36,7 +32,7 @@ test('empties every table of the schema', async () => {
   const countRows = () =>
     Promise.all(
       tableNames.map(
-        async (name) => (await driver.query(`select count(*) from "${name}"`, []))[0][0],
+        async (name) => (await driver.query(`select count(*) from "${name}"`, []))[0]?.[0],
       ),
     );
   expect(await countRows()).toEqual(tableNames.map(() => 1));
@@ -47,16 +43,13 @@ test('empties every table of the schema', async () => {
 });
 
 test('leaves no deleted content in the database files', async () => {
-  const context = await createUsedDevice();
-  const readFiles = () =>
-    readdirSync(directory)
-      .map((name) => readFileSync(join(directory, name), 'latin1'))
-      .join('');
-  expect(readFiles()).toMatch(/invoicely/i);
+  const databasePath = createTemporaryDatabasePath();
+  const context = await createUsedDevice(databasePath);
+  expect(readDatabaseFiles(databasePath)).toMatch(/invoicely/i);
 
   await wipeDevice(context);
 
-  expect(readFiles()).not.toMatch(/invoicely/i);
+  expect(readDatabaseFiles(databasePath)).not.toMatch(/invoicely/i);
 });
 
 test('clears the key, session, logos, exports, notifications and preferences', async () => {

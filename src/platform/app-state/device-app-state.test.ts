@@ -7,9 +7,9 @@ test.each([
   ['background', 'background'],
   ['inactive', 'inactive'],
   ['unknown', 'inactive'],
-])('reports the native status %s as %s', (nativeStatus, expectedStatus) => {
+] as const)('reports the native status %s as %s', (nativeStatus, expectedStatus) => {
   const listener = jest.fn();
   deviceAppState.subscribe(listener);
-  AppState.addEventListener.mock.lastCall[1](nativeStatus);
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](nativeStatus);
   expect(listener).toHaveBeenCalledWith(expectedStatus);
 });

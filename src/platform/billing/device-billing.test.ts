@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo';
 
+import { createTestPresence } from '../../../test/create-test-presence';
 import { createDeviceBilling } from './device-billing';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
@@ -11,8 +12,8 @@ function createFixture(overrides = {}) {
     addListener: jest.fn(),
     ...overrides,
   };
-  requireNativeModule.mockReturnValue(store);
-  return { store, billing: createDeviceBilling({ runWithOverlay: (action) => action() }) };
+  jest.mocked(requireNativeModule).mockReturnValue(store);
+  return { store, billing: createDeviceBilling(createTestPresence()) };
 }
 
 test.each([

@@ -4,6 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
+import { createTestPresence } from '../../../test/create-test-presence';
 import { createDeviceFilePicker } from './device-file-picker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -13,19 +14,25 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { PNG: 'png' },
 }));
 
-const filePicker = createDeviceFilePicker({ runWithOverlay: (action) => action() });
+const filePicker = createDeviceFilePicker(createTestPresence());
 
 async function createPickedFile() {
   const file = new File(Paths.cache, 'picked');
   await file.write(new Uint8Array([1, 2, 3]));
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: '.env', size: 3 }] });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: '.env', size: 3, lastModified: 0 }],
+  });
   return file;
 }
 
 test('reads a picked document', async () => {
   await createPickedFile();
-  const result = await filePicker.pickDocument(3);
-  expect([result.status, result.name, [...result.bytes]]).toEqual(['picked', '.env', [1, 2, 3]]);
+  expect(await filePicker.pickDocument(3)).toEqual({
+    status: 'picked',
+    name: '.env',
+    bytes: Uint8Array.of(1, 2, 3),
+  });
 });
 
 test('refuses a document above maxByteCount', async () => {
@@ -44,14 +51,17 @@ test("deletes iOS's copy of the document and never Android's original", async ()
 });
 
 test('reports a cancelled document picker', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
   expect(await filePicker.pickDocument(3)).toEqual({ status: 'cancelled' });
 });
 
 test('downscales a picked image to maxSidePixels', async () => {
   const { uri } = await createPickedFile();
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///photo.heic' }] });
-  ImageManipulator.manipulate.mockReturnValue({
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///photo.heic', width: 4032, height: 3024 }],
+  });
+  (ImageManipulator.manipulate as jest.Mock).mockReturnValue({
     renderAsync: async () => ({ saveAsync: async () => ({ uri }) }),
   });
   await filePicker.pickImage(256);
@@ -62,6 +72,6 @@ test('downscales a picked image to maxSidePixels', async () => {
 });
 
 test('reports a cancelled image picker', async () => {
-  launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
   expect(await filePicker.pickImage(256)).toBeNull();
 });

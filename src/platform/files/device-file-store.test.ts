@@ -4,7 +4,7 @@ const fileStore = createDeviceFileStore();
 
 test('reads back a file written to a new directory', async () => {
   await fileStore.writeFile('first/a.png', new Uint8Array([1, 2]));
-  expect([...(await fileStore.readFile('first/a.png'))]).toEqual([1, 2]);
+  expect(await fileStore.readFile('first/a.png')).toEqual(Uint8Array.of(1, 2));
 });
 
 test('lists files by relative path', async () => {

@@ -1,15 +1,17 @@
-import { getLocales } from 'expo-localization';
+import { getLocales, type Locale } from 'expo-localization';
 
 import { getDeviceLocalization } from './device-localization';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
 test('uses the preferred locale and its currency', () => {
-  getLocales.mockReturnValue([{ languageTag: 'de-DE', currencyCode: 'EUR' }]);
+  jest
+    .mocked(getLocales)
+    .mockReturnValue([{ languageTag: 'de-DE', currencyCode: 'EUR' } as Locale]);
   expect(getDeviceLocalization()).toEqual({ locale: 'de-DE', currency: 'EUR' });
 });
 
 test('uses USD when the region has no currency', () => {
-  getLocales.mockReturnValue([{ languageTag: 'eo', currencyCode: null }]);
+  jest.mocked(getLocales).mockReturnValue([{ languageTag: 'eo', currencyCode: null } as Locale]);
   expect(getDeviceLocalization().currency).toBe('USD');
 });

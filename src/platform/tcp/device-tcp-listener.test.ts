@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { deviceTcpListener } from './device-tcp-listener';
@@ -38,7 +39,9 @@ async function acceptConnection() {
   DeviceEventEmitter.emit('listening', { id: serverId, connection: { localAddress: HOST } });
   const server = await listening;
   emitConnection(serverId);
-  return { server, serverId, connections, connection: connections[0] };
+  const [connection] = connections;
+  assert(connection);
+  return { server, serverId, connections, connection };
 }
 
 afterEach(() => {

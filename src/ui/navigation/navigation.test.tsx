@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { insertProject } from '@/db/repositories/projects';
@@ -6,7 +6,7 @@ import { insertProject } from '@/db/repositories/projects';
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
-import { pressButton } from '../../../test/user-actions';
+import { goBack, navigateTo, pressButton } from '../../../test/user-actions';
 
 test('launches on Projects with nothing to go back to', async () => {
   const app = await renderApp();
@@ -18,7 +18,7 @@ test('launches on Projects with nothing to go back to', async () => {
 test('opens a tab without stacking its first screen twice', async () => {
   await renderApp();
   await screen.findByText('No projects yet');
-  await act(async () => router.navigate('/settings'));
+  await navigateTo('/settings');
   expect(screen.getAllByText('Stacktally Pro', { includeHiddenElements: true })).toHaveLength(1);
 });
 
@@ -27,7 +27,7 @@ test('goes back from a deep link to the first screen of its tab', async () => {
   const { projectServiceId } = await createTestStack(context.database);
   const app = await renderApp({ context, path: `/projects/service/${projectServiceId}` });
   await screen.findByText('Acme · Cloud');
-  await act(async () => router.back());
+  await goBack();
   expect(app.getPathname()).toBe('/projects');
 });
 

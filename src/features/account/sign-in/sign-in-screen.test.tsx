@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { insertProject } from '@/db/repositories/projects';
 import { signOut } from '@/sync/account';
@@ -11,7 +11,7 @@ import {
   TEST_EMAIL,
 } from '../../../../test/sync/sync-device';
 import { pressAlertButton } from '../../../../test/system-controls';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, pressButton, setSwitch } from '../../../../test/user-actions';
 
 async function openSignIn({ wasSignedIn = false } = {}) {
   const server = new FakeSyncServer();
@@ -19,7 +19,7 @@ async function openSignIn({ wasSignedIn = false } = {}) {
   if (wasSignedIn) await signOut(device);
   await insertProject(device.database, { name: 'Acme' });
   const app = await renderSyncApp(device, '/settings');
-  await fireEvent(await screen.findByLabelText('Cloud sync'), 'valueChange', true);
+  await setSwitch('Cloud sync', true);
   return { server, device, app };
 }
 
@@ -30,7 +30,7 @@ async function requestCode(email = TEST_EMAIL) {
 
 async function enterSentCode(server: FakeSyncServer, email = TEST_EMAIL) {
   await screen.findByLabelText('Code');
-  await enterText('Code', server.codes.get(email).code);
+  await enterText('Code', server.codes.get(email)?.code ?? '');
 }
 
 test('says what the server can read before any request', async () => {
@@ -81,7 +81,7 @@ test('says how long a rate limit lasts', async () => {
 
 test.each([
   ['wrong', () => undefined, /That code isn’t right/],
-  ['expired', (server) => server.codes.clear(), /That code has expired/],
+  ['expired', (server: FakeSyncServer) => server.codes.clear(), /That code has expired/],
 ])('explains a %s code', async (_description, prepare, expectedMessage) => {
   const { server } = await openSignIn();
   await requestCode();

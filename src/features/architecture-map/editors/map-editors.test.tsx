@@ -1,15 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createConnection, listConnections } from '@/db/repositories/connections';
 import { findInstance, listInstances } from '@/db/repositories/instances';
 
 import { renderMap, tapMap } from '../../../../test/render-map';
 import { pressAlertButton } from '../../../../test/system-controls';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, pressButton, pressRadio } from '../../../../test/user-actions';
 
 async function pickOption(rowName: RegExp, optionName: RegExp): Promise<void> {
   await pressButton(rowName);
-  await fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await pressRadio(optionName);
 }
 
 async function waitForMap(getPathname: () => string): Promise<void> {
@@ -17,7 +17,7 @@ async function waitForMap(getPathname: () => string): Promise<void> {
 }
 
 describe('instance editor', () => {
-  it('saves the name, host, region and service of the tapped instance', async () => {
+  test('saves the name, host, region and service of the tapped instance', async () => {
     const { database, getPathname, api, projectServiceId } = await renderMap();
 
     await tapMap('api');
@@ -36,7 +36,7 @@ describe('instance editor', () => {
     });
   });
 
-  it('names a new instance after its service', async () => {
+  test('names a new instance after its service', async () => {
     const { database, getPathname } = await renderMap();
 
     await pressButton('Add instance');
@@ -47,7 +47,7 @@ describe('instance editor', () => {
     expect((await listInstances(database)).at(-1)?.name).toBe('Vercel');
   });
 
-  it('requires a name', async () => {
+  test('requires a name', async () => {
     await renderMap();
 
     await pressButton('Add instance');
@@ -56,7 +56,7 @@ describe('instance editor', () => {
     expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
   });
 
-  it('deletes an instance with its connections, after naming them', async () => {
+  test('deletes an instance with its connections, after naming them', async () => {
     const { database, getPathname } = await renderMap();
 
     await tapMap('api');
@@ -70,7 +70,7 @@ describe('instance editor', () => {
 });
 
 describe('connection editor', () => {
-  it('saves the label and direction of the tapped arrow', async () => {
+  test('saves the label and direction of the tapped arrow', async () => {
     const { database, getPathname, web, api } = await renderMap();
 
     await tapMap('arrow');
@@ -84,7 +84,7 @@ describe('connection editor', () => {
     ]);
   });
 
-  it('refuses to connect an instance to itself', async () => {
+  test('refuses to connect an instance to itself', async () => {
     await renderMap();
 
     await tapMap('arrow');
@@ -94,7 +94,7 @@ describe('connection editor', () => {
     expect(await screen.findByText('An instance cannot connect to itself.')).toBeOnTheScreen();
   });
 
-  it('refuses to duplicate another connection', async () => {
+  test('refuses to duplicate another connection', async () => {
     const { database, web, db } = await renderMap();
     await tapMap('arrow');
     await act(() => createConnection(database, { fromInstanceId: web.id, toInstanceId: db.id }));
@@ -105,7 +105,7 @@ describe('connection editor', () => {
     expect(await screen.findByText('These instances are already connected.')).toBeOnTheScreen();
   });
 
-  it('deletes a connection', async () => {
+  test('deletes a connection', async () => {
     const { database, getPathname } = await renderMap();
 
     await tapMap('arrow');

@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { deleteProject } from '@/db/repositories/projects';
 
-import {
-  createCostsContext,
-  findTotal,
-  pressButton,
-  pressRadio,
-} from '../../../../test/cost-screens';
+import { createCostsContext, findTotal } from '../../../../test/cost-screens';
 import { createTestStack } from '../../../../test/create-test-stack';
 import { renderApp } from '../../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../../test/seed-costs';
 import { pickDate, selectMenuItem } from '../../../../test/system-controls';
+import { pressButton, pressCheckbox, pressRadio } from '../../../../test/user-actions';
 
 const MS_PER_HOUR = 3_600_000;
 
@@ -62,7 +58,7 @@ test('moves the end of a custom range when the start passes it', async () => {
 test('shows the month of a tapped bar', async () => {
   await renderCosts();
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /^December 2026/ }));
+  await pressCheckbox(/^December 2026/);
 
   expect(await findTotal('$20.00')).toBeOnTheScreen();
   expect(screen.getByText('Dec 12 – Dec 31, 2026')).toBeOnTheScreen();

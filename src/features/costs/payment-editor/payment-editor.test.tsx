@@ -7,14 +7,13 @@ import { loadSpend } from '@/operations/costs/load-spend';
 import {
   createCostsContext,
   findTotal,
-  pressButton,
-  pressRadio,
   saveEditor,
   typeAmount,
 } from '../../../../test/cost-screens';
 import { renderApp } from '../../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../../test/seed-costs';
 import { pickDate, pressAlertButton, selectMenuItem } from '../../../../test/system-controls';
+import { pressButton, pressRadio } from '../../../../test/user-actions';
 
 test('Mark as paid on a renewal takes its date and its price on that date', async () => {
   const { context, database, projectServiceId } = await createCostsContext();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listPayments } from '@/db/repositories/payments';
 import { findPlan, listPlans } from '@/db/repositories/plans';
@@ -6,8 +6,6 @@ import type { PlanInput } from '@/domain/records/plan';
 
 import {
   createCostsContext,
-  pressButton,
-  pressRadio,
   saveEditor,
   typeAmount,
   waitForEditorToClose,
@@ -15,6 +13,7 @@ import {
 import { renderApp } from '../../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../../test/seed-costs';
 import { pickDate, pressAlertButton } from '../../../../test/system-controls';
+import { enterText, pressButton, pressRadio, setSwitch } from '../../../../test/user-actions';
 
 async function renderNewPlan() {
   const { context, projectServiceId } = await createCostsContext();
@@ -34,7 +33,7 @@ test('saves a new plan as it was entered', async () => {
 
   await typeAmount('1200');
   await pressButton('Currency: USD');
-  await fireEvent.changeText(await screen.findByLabelText('Search options'), 'yen');
+  await enterText('Search options', 'yen');
   await pressRadio(/JPY/);
   await pressRadio('Quarterly');
   await pickDate('Starts', '2027-03-01');
@@ -77,7 +76,7 @@ test('schedules the reminder of a yearly plan 30 days early by default', async (
   await typeAmount('90');
   await pressRadio('Yearly');
 
-  await fireEvent(screen.getByLabelText('Remind me before it renews'), 'valueChange', true);
+  await setSwitch('Remind me before it renews', true);
   await saveEditor();
 
   await waitFor(() =>

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createRecord } from '@/db/records/write-records';
 import { addCredentialValues } from '@/db/repositories/credential-values';
@@ -8,13 +7,14 @@ import { createVariable } from '@/db/repositories/variables';
 import { encryptCredentialValue } from '@/operations/credentials/credential-encryption';
 import { readCurrentValues } from '@/operations/credentials/read-credential-values';
 import { updateCredential } from '@/operations/credentials/save-credential';
+import type { EncryptionKey } from '@/platform/key-store/key-store';
 
 import { createTestContext } from '../../../../test/create-test-context';
 import { createTestStack } from '../../../../test/create-test-stack';
 import { createCredentialFixture, CREDENTIAL_VALUE } from '../../../../test/credential-fixtures';
 import { renderApp } from '../../../../test/render-app';
 import { pressAlertButton, selectMenuItem } from '../../../../test/system-controls';
-import { pressButton } from '../../../../test/user-actions';
+import { goBack, navigateTo, pressButton, setSwitch } from '../../../../test/user-actions';
 
 const MISSING_KEY_MESSAGE = 'Cannot decrypt — key unavailable on this device';
 
@@ -62,7 +62,7 @@ describe('the value', () => {
   test('is masked on leaving the screen', async () => {
     await openCredential();
     await revealValue();
-    await act(async () => router.navigate('/settings'));
+    await navigateTo('/settings');
     expect(queryValue()).toBeNull();
   });
 
@@ -84,19 +84,19 @@ describe('the value', () => {
   test('is protected from capture only while its screen is open', async () => {
     const { screenGuard } = (await openCredential()).dependencies;
     expect(screenGuard.captureHoldCount).toBe(1);
-    await act(async () => router.back());
+    await goBack();
     expect(screenGuard.captureHoldCount).toBe(0);
   });
 });
 
 describe('an unreadable value', () => {
   test('becomes readable when its key arrives', async () => {
-    let keys = [];
+    let key: EncryptionKey | undefined;
     const { dependencies } = await openCredential(({ dependencies: { keyStore } }) => {
-      keys = keyStore.keys.splice(0);
+      key = keyStore.keys.pop();
     });
     await screen.findByText(MISSING_KEY_MESSAGE);
-    await act(() => dependencies.keyStore.saveKey(keys[0]));
+    await act(() => key && dependencies.keyStore.saveKey(key));
     await revealValue();
     expect(screen.queryByText(MISSING_KEY_MESSAGE)).toBeNull();
   });
@@ -164,7 +164,7 @@ describe('the record', () => {
 
   test('saves the assistant switch', async () => {
     const { database, id } = await openCredential();
-    await fireEvent(screen.getByLabelText('Assistant access'), 'valueChange', false);
+    await setSwitch('Assistant access', false);
     await waitFor(() => expect(screen.queryByText(/^Assistants see no credentials/)).toBeNull());
     expect((await findCredential(database, id))?.aiAccess).toBe(false);
   });

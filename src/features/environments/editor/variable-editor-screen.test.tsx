@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteCredential, listCredentials } from '@/db/repositories/credentials';
 import { createVariable } from '@/db/repositories/variables';
@@ -9,7 +9,7 @@ import {
   type TestEnvironment,
 } from '../../../../test/render-environment';
 import { pressAlertButton } from '../../../../test/system-controls';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, pressButton, pressRadio, setSwitch } from '../../../../test/user-actions';
 
 async function enterVariable(key: string, value: string) {
   await pressButton('Add variable');
@@ -57,7 +57,7 @@ test('warns when encryption is turned off for a secret', async () => {
   await renderEnvironment();
   await enterVariable('DB_PASS', 'hunter2');
 
-  await fireEvent(screen.getByLabelText('Store encrypted'), 'valueChange', false);
+  await setSwitch('Store encrypted', false);
 
   expect(await screen.findByText(/This looks like a secret/)).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ test('encrypts a plain variable', async () => {
   const { readValues } = await renderEnvironment({ NOTE: 'private words' });
 
   await pressButton(/^NOTE/);
-  await fireEvent(await screen.findByLabelText('Store encrypted'), 'valueChange', true);
+  await setSwitch('Store encrypted', true);
   await pressButton('Save');
 
   expect(await screen.findByText('Encrypted')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ test('links a chosen credential', async () => {
   await enterVariable('OTHER', '');
 
   await pressButton('Link a credential');
-  await fireEvent.press(await screen.findByRole('radio', { name: /^API_KEY/ }));
+  await pressRadio(/^API_KEY/);
   await pressButton('Save');
 
   await waitForClosedEditor();

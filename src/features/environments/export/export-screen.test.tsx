@@ -1,17 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveExportTarget } from '@/operations/dotenv/export-target';
 
 import { enableLock, renderEnvironment } from '../../../../test/render-environment';
-import { pressButton } from '../../../../test/user-actions';
+import { leaveAndResumeApp, pressButton, pressRadio } from '../../../../test/user-actions';
 
 async function startExport() {
   await pressButton('Export .env');
   await pressButton('Export production');
-}
-
-async function selectTarget(name: RegExp) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 test('exports without a question when every parser reads the file alike', async () => {
@@ -48,7 +44,7 @@ test('names a value that the reader would change', async () => {
   await renderEnvironment({ NOTE: 'a\r\nb' });
 
   await startExport();
-  await selectTarget(/^Node\.js/);
+  await pressRadio(/^Node\.js/);
   await pressButton('Export production');
 
   expect(await screen.findByText(/^NOTE\. Choose another reader/)).toBeOnTheScreen();
@@ -90,7 +86,7 @@ describe('with the lock on', () => {
     const { dependencies, listSharedTexts } = await renderEnvironment({ PRICE: '$5' }, enableLock);
 
     await startExport();
-    await selectTarget(/^A shell/);
+    await pressRadio(/^A shell/);
     await pressButton('Export production');
 
     await waitFor(() => expect(listSharedTexts()).toHaveLength(1));
@@ -100,10 +96,9 @@ describe('with the lock on', () => {
   test('prompts again after the user left the app', async () => {
     const { dependencies } = await renderEnvironment({ PRICE: '$5' }, enableLock);
     await startExport();
-    await selectTarget(/^A shell/);
+    await pressRadio(/^A shell/);
 
-    await act(() => dependencies.appState.setStatus('background'));
-    await act(() => dependencies.appState.setStatus('active'));
+    await leaveAndResumeApp(dependencies);
     await pressButton('Export production');
 
     await waitFor(() => expect(dependencies.authentication.promptCount).toBe(2));

@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listCredentials } from '@/db/repositories/credentials';
 
 import { enableLock, renderEnvironment } from '../../../../test/render-environment';
 import { selectMenuItem } from '../../../../test/system-controls';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, pressButton, setSwitch } from '../../../../test/user-actions';
 
 function openImport() {
   return selectMenuItem('Environment actions', 'Import .env');
@@ -14,10 +14,6 @@ async function previewText(text: string) {
   await openImport();
   await enterText('.env text', text);
   await pressButton('Preview');
-}
-
-async function setSwitch(name: string, isOn: boolean) {
-  await fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 }
 
 async function confirmImport() {

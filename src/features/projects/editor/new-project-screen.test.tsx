@@ -5,7 +5,7 @@ import { insertProject, listProjects } from '@/db/repositories/projects';
 
 import { renderApp } from '../../../../test/render-app';
 import { pressAlertButton } from '../../../../test/system-controls';
-import { enterText, pressButton } from '../../../../test/user-actions';
+import { enterText, goBack, pressButton, pressRadio } from '../../../../test/user-actions';
 
 async function openNewProject() {
   const app = await renderApp();
@@ -27,7 +27,7 @@ test('goes back from the saved project to the list, which shows it', async () =>
   const app = await openNewProject();
   await pressButton('Save');
   await screen.findByRole('heading', { name: 'Acme' });
-  await act(async () => router.back());
+  await goBack();
 
   expect(await screen.findByRole('button', { name: /Acme No costs 0 services/ })).toBeOnTheScreen();
   expect(app.getPathname()).toBe('/projects');
@@ -93,14 +93,14 @@ test('rejects a link that is not a web address', async () => {
 
 test('fills in the category of the selected template', async () => {
   await openNewProject();
-  await fireEvent.press(screen.getByRole('radio', { name: 'Quick MVP' }));
+  await pressRadio('Quick MVP');
   expect(screen.getByLabelText('Category')).toHaveDisplayValue('Side project');
 });
 
 test('keeps a typed category when the template changes', async () => {
   await openNewProject();
   await enterText('Category', 'Internal');
-  await fireEvent.press(screen.getByRole('radio', { name: 'Quick MVP' }));
+  await pressRadio('Quick MVP');
   expect(screen.getByLabelText('Category')).toHaveDisplayValue('Internal');
 });
 
