@@ -5,6 +5,7 @@ import { getLaterDate } from '@/domain/dates/calendar-date';
 import type { Plan } from '@/domain/records/plan';
 import { hasEndedBefore } from '@/domain/spend/occurrences';
 import { getPlanAmount } from '@/domain/spend/plan-prices';
+import { getImportBillRoute } from '@/features/bills/bill-routes';
 import { loadServiceCosts, type ServiceCosts } from '@/operations/costs/load-service-costs';
 import { QueryView, Row, Section, Text } from '@/ui';
 
@@ -126,6 +127,12 @@ function PaymentsSection({ projectServiceId, costs: { plans, payments }, today }
       {payments.length > RECENT_PAYMENT_COUNT && (
         <Row title="Show all charges" titleColor="accent" onPress={showAllCharges} />
       )}
+      <Row
+        title="Import a bill"
+        titleColor="accent"
+        subtitle="Monthly totals from a billing CSV."
+        onPress={() => router.push(getImportBillRoute({ projectServiceId }))}
+      />
     </Section>
   );
 }

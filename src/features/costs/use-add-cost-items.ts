@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { getImportBillRoute } from '@/features/bills/bill-routes';
 import type { MenuItem } from '@/ui';
 
 import { getPaymentEditorRoute, getPlanEditorRoute } from './cost-routes';
@@ -10,5 +11,10 @@ export function useAddCostItems(params: { projectId?: string } = {}): MenuItem[]
   return [
     { label: 'Plan', icon: 'repeat', onSelect: () => router.push(getPlanEditorRoute(params)) },
     { label: 'One-off', icon: 'cart', onSelect: () => router.push(getPaymentEditorRoute(params)) },
+    {
+      label: 'Import a bill',
+      icon: 'import',
+      onSelect: () => router.push(getImportBillRoute(params)),
+    },
   ];
 }

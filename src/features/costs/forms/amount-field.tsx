@@ -1,10 +1,11 @@
 import { useState, type Ref } from 'react';
 import { Keyboard, StyleSheet, View, type TextInputInstance } from 'react-native';
 
-import { listCurrencies } from '@/domain/money/currencies';
 import { formatAmountInput, getCurrencySymbol } from '@/domain/money/format-money';
 import { useDependencies } from '@/platform/dependencies-context';
 import { Chip, FieldError, Input, PickerSheet, sizes, spacing, Text, useIsLargeText } from '@/ui';
+
+import { listCurrencyOptions } from './currency-options';
 
 const MAX_DISPLAY_LENGTH = 10;
 const MAX_AMOUNT_LENGTH = 24;
@@ -20,18 +21,6 @@ interface AmountFieldProps {
   error?: string;
   autoFocus: boolean;
   inputRef: Ref<TextInputInstance>;
-}
-
-function listCurrencyOptions(usedCurrencies: readonly string[]) {
-  const options = listCurrencies().map(({ code, name }) => ({
-    value: code,
-    label: code,
-    subtitle: name,
-  }));
-  return [
-    ...options.filter(({ value }) => usedCurrencies.includes(value)),
-    ...options.filter(({ value }) => !usedCurrencies.includes(value)),
-  ];
 }
 
 export function AmountField(props: AmountFieldProps) {

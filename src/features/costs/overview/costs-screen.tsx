@@ -5,6 +5,7 @@ import { clampToMonth } from '@/domain/dates/calendar-date';
 import { formatMoney } from '@/domain/money/format-money';
 import { getBreakdownKey } from '@/domain/spend/cost-report';
 import type { ChargeGroup } from '@/domain/spend/group-charges';
+import { useExportCostsAction } from '@/features/bills/use-export-costs-action';
 import { useDependencies } from '@/platform/dependencies-context';
 import { ListScreen, QueryView, Row } from '@/ui';
 
@@ -27,6 +28,7 @@ export function CostsScreen() {
   const { selection, updateSelection, range, query, overview, report } = useCostOverview(today);
   const [expandedKeys, setExpandedKeys] = useState<SectionKey[]>([]);
   const addCostItems = useAddCostItems();
+  const createExportAction = useExportCostsAction();
   const headerProps = {
     title: 'Costs',
     titleStyle: 'large',
@@ -117,6 +119,10 @@ export function CostsScreen() {
   return (
     <ListScreen
       {...headerProps}
+      actions={[
+        createExportAction({ charges: report.charges, details: overview, range: totalRange }),
+        ...headerProps.actions,
+      ]}
       header={
         <>
           <CostFilters
