@@ -1,7 +1,11 @@
 import { deleteCredential } from '@/db/repositories/credentials';
 import { updateSettings } from '@/db/repositories/settings';
 import { createVariable } from '@/db/repositories/variables';
+import { parseEnvelope } from '@/domain/backup/backup-envelope';
+import { parseRecoveryCode } from '@/domain/backup/recovery-code';
 import { MCP_TOOLS } from '@/mcp/tools/mcp-tools';
+import { decryptPayload } from '@/operations/backup/backup-encryption';
+import { createBackup } from '@/operations/backup/create-backup';
 import { createCredential, updateCredential } from '@/operations/credentials/save-credential';
 import { exportDotenv } from '@/operations/dotenv/export-dotenv';
 import { importDotenv } from '@/operations/dotenv/import-dotenv';
@@ -12,6 +16,7 @@ import { wipeDevice } from '@/operations/wipe/wipe-device';
 import { signIn } from '@/sync/account';
 import { createSyncApi } from '@/sync/sync-api';
 
+import { restoreFile } from '../backup/backup-fixtures';
 import { FakeConnection } from '../sync/fake-connection';
 import { FakeSyncServer } from '../sync/fake-sync-server';
 import { createFakeSession, syncInOrder, TEST_EMAIL } from '../sync/sync-device';
@@ -120,6 +125,33 @@ test('sync sends no plaintext to the server or another device', async () => {
   expect([...findMarker({ records }), ...devices.flatMap(({ findLeaks }) => findLeaks())]).toEqual(
     [],
   );
+});
+
+test('a backup and its restore leave no plaintext in the file or on either device', async () => {
+  const source = await createDeviceWithSecrets();
+  const target = await createMarkerDevice();
+  const backup = await createBackup(source);
+  const counts = await restoreFile(target, backup);
+  const file = Buffer.from(backup.file.bytes).toString('latin1');
+  expect(counts.reencryptedCount).toBe(5);
+  expect([
+    ...findMarker({ file, summary: backup.summary }),
+    ...source.findLeaks(),
+    ...target.findLeaks(),
+  ]).toEqual([]);
+});
+
+test('a decrypted backup holds the plaintext but not the device key', async () => {
+  const device = await createDeviceWithSecrets();
+  const { cryptography, keyStore } = device.dependencies;
+  const { file, recoveryCode } = await createBackup(device);
+  const payload = Buffer.from(
+    await decryptPayload(cryptography, parseEnvelope(file.bytes), parseRecoveryCode(recoveryCode)),
+  );
+  const key = Buffer.concat(keyStore.keys.map(({ bytes }) => bytes));
+  const encodedKeys = [key, key.toString('base64'), key.toString('hex')];
+  expect(payload.includes(MARKER)).toBe(true);
+  expect(encodedKeys.filter((encodedKey) => payload.includes(encodedKey))).toEqual([]);
 });
 
 test('the error of a failed save holds no plaintext', async () => {

@@ -25,16 +25,14 @@ export const linkUrlSchema = createTextSchema(MAX_URL_LENGTH)
 
 const projectLinkSchema = z.object({ label: createTextSchema(80), url: linkUrlSchema });
 
+export const logoUriSchema = z.string().regex(/^logos\/[0-9a-f]{64}\.(png|jpg|webp)$/);
+
 export const projectInputSchema = z.object({
   name: createNameSchema(),
   description: createTextSchema(2000).default(''),
   category: createTextSchema(40).default(''),
   tags: tagsSchema,
-  logoUri: z
-    .string()
-    .regex(/^logos\/[0-9a-f]{64}\.(png|jpg|webp)$/)
-    .nullable()
-    .default(null),
+  logoUri: logoUriSchema.nullable().default(null),
   links: z.array(projectLinkSchema).max(30, 'Use at most 30 links.').default([]),
   templateId: createOptionalTextSchema(40),
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { useSettings } from '@/db/use-settings';
 import { SyncSettingsSection } from '@/features/account/sync-settings-section';
+import { BackupSettingsRows } from '@/features/backup/backup-settings-rows';
 import { LockSettingsRow } from '@/features/lock/lock-settings-row';
 import { McpSettingsSection } from '@/features/mcp-settings/mcp-settings-section';
 import { RemindersSettingsRow } from '@/features/reminders/reminders-settings-row';
@@ -34,6 +35,7 @@ export function SettingsScreen() {
             <McpSettingsSection />
             <SyncSettingsSection />
             <Section title="Your data">
+              <BackupSettingsRows />
               <Row
                 icon="delete"
                 iconColor="red"

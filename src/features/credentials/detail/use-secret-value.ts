@@ -8,9 +8,9 @@ import {
   requirePlaintext,
 } from '@/operations/credentials/read-credential-values';
 import { useDependencies } from '@/platform/dependencies-context';
-import { showErrorToast, showToast } from '@/ui';
+import { showErrorToast } from '@/ui';
 
-export const CLIPBOARD_LIFETIME_SECONDS = 60;
+import { useCopySecret } from '../use-copy-secret';
 
 type SecretState =
   | { status: 'masked' }
@@ -30,7 +30,8 @@ const KEYCHAIN_ERROR: SecretState = {
  */
 export function useSecretValue(version: CredentialVersion) {
   const dependencies = useDependencies();
-  const { appState, clipboard, keyStore } = dependencies;
+  const { appState, keyStore } = dependencies;
+  const copySecret = useCopySecret();
   const [isRevealRequested, setIsRevealRequested] = useState(false);
   const [state, setState] = useState<SecretState>(MASKED);
   const [attemptCount, setAttemptCount] = useState(0);
@@ -64,9 +65,7 @@ export function useSecretValue(version: CredentialVersion) {
   useFocusEffect(useCallback(() => mask, [mask]));
 
   async function copyPlaintext(): Promise<void> {
-    const plaintext = await requirePlaintext(dependencies, version);
-    await clipboard.copySecret(plaintext, CLIPBOARD_LIFETIME_SECONDS * 1000);
-    showToast(`Copied. Clears in ${CLIPBOARD_LIFETIME_SECONDS} seconds.`);
+    await copySecret(await requirePlaintext(dependencies, version));
   }
 
   return {

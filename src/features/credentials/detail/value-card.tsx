@@ -4,7 +4,8 @@ import type { CredentialVersion } from '@/domain/credentials/credential-versions
 import { Banner, Button, Section, spacing, Text, useIsLargeText } from '@/ui';
 
 import { MaskedValue } from '../masked-value';
-import { CLIPBOARD_LIFETIME_SECONDS, useSecretValue } from './use-secret-value';
+import { CLIPBOARD_LIFETIME_SECONDS } from '../use-copy-secret';
+import { useSecretValue } from './use-secret-value';
 
 export function ValueCard({ version }: { version: CredentialVersion }) {
   const { state, retry, toggleReveal, copy } = useSecretValue(version);
