@@ -4,6 +4,7 @@ import {
   pressButton,
   readRecoveryCode,
   submitRecoveryCode,
+  wipeData,
 } from '../support/backup';
 import { expect, navigateTo, openPreview, saveScreenshot, test } from '../support/preview';
 
@@ -26,8 +27,10 @@ test('back up and restore', async ({ page }) => {
   await submitRecoveryCode(page, recoveryCode);
   await expect(page.getByText('Nothing to restore')).toBeVisible();
   await saveScreenshot(page, 'restore-no-changes');
+  await pressButton(page, 'Done');
 
-  await openPreview(page, { path: '/sheets/restore-backup' });
+  await wipeData(page);
+  await pressButton(page, 'Restore from a backup');
   await saveScreenshot(page, 'restore-choose');
   await chooseBackup(page, { ...backup, buffer: backup.buffer.subarray(0, 1000) });
   await saveScreenshot(page, 'restore-truncated');
@@ -44,6 +47,7 @@ test('back up and restore', async ({ page }) => {
 
 test('nothing to back up, and credentials without their key', async ({ page }) => {
   await openPreview(page, { path: '/sheets/create-backup' });
+  await expect(page.getByText('Nothing to back up yet')).toBeVisible();
   await saveScreenshot(page, 'backup-empty');
   await pressButton(page, 'Go back');
 

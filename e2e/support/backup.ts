@@ -33,3 +33,12 @@ export async function submitRecoveryCode(page: Page, recoveryCode: string): Prom
   await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
   await pressButton(page, 'Open backup');
 }
+
+/** Runs Wipe Data from Settings, and returns to Settings. */
+export async function wipeData(page: Page): Promise<void> {
+  await pressButton(page, 'Wipe Data');
+  await page.getByLabel('Type WIPE to confirm').fill('WIPE');
+  await pressButton(page, 'Wipe all data');
+  await page.getByText('No projects yet').waitFor();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+}

@@ -77,7 +77,7 @@ export function EnterCodeStep({
         icon="key"
         color="amber"
         title="Enter the code"
-        subtitle="It was shown when this backup was created."
+        subtitle="You got it when you created this backup."
       />
       <Section footer="Capitals, spaces and dashes don’t matter.">
         <InputRow

@@ -14,6 +14,9 @@ import { ContentsSection } from './contents-section';
 import type { RestorePreview } from './enter-code-step';
 import { UndecryptedBanner } from './undecrypted-banner';
 
+const FAILURE_MESSAGE =
+  'Couldn’t restore, and your data is unchanged. Check that this device has free space, then try again.';
+
 interface PreviewStepProps {
   preview: RestorePreview;
   onRestored: (counts: RestoreCounts) => void;
@@ -47,11 +50,11 @@ export function PreviewStep({ preview, onRestored }: PreviewStepProps) {
   );
 
   return (
-    <Sheet title="Restore" errorMessage={errorMessage} footer={footer}>
+    <Sheet title="Restore" errorMessage={errorMessage && FAILURE_MESSAGE} footer={footer}>
       <BackupHero
         icon="backup"
         color="teal"
-        title={formatDate(toCalendarDate(summary.createdAt), locale)}
+        title={`From ${formatDate(toCalendarDate(summary.createdAt), locale)}`}
         subtitle="Restoring deletes nothing, and keeps your newer edits."
       />
       {!hasChanges(counts) && (

@@ -80,7 +80,7 @@ test('shows a failed restore and succeeds on a retry', async () => {
   jest.spyOn(dependencies.fileStore, 'writeFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await submitRecoveryCode(recoveryCode);
   await pressButton('Restore');
-  await screen.findByText('Something went wrong. Try again.');
+  await screen.findByText(/^Couldn’t restore, and your data is unchanged/);
   await pressButton('Restore');
   expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
 });
