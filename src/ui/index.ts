@@ -1,7 +1,7 @@
 export { Chip, MenuChip } from './controls/chip';
 export { ChipRail } from './controls/chip-rail';
 export type { Option } from './controls/choice';
-export { Menu, MoreMenu } from './controls/menu';
+export { Menu } from './controls/menu';
 export { SearchField } from './controls/search-field';
 export { SegmentedControl } from './controls/segmented-control';
 export { Banner } from './feedback/banner';
@@ -9,13 +9,7 @@ export { useAlert, useConfirm } from './feedback/dialogs';
 export { QueryRow } from './feedback/query-row';
 export { QueryView } from './feedback/query-view';
 export { SkeletonBlock, SkeletonRows } from './feedback/skeleton';
-export {
-  EmptyState,
-  ErrorState,
-  NoResultsState,
-  NotFoundState,
-  StateIcon,
-} from './feedback/states';
+export { EmptyState, ErrorState, NoResultsState, StateIcon } from './feedback/states';
 export { showErrorToast, showToast } from './feedback/toast';
 export { DateRow, OptionalDateRow } from './forms/date-row';
 export { DeleteRow } from './forms/delete-row';
@@ -34,7 +28,7 @@ export { GroupedList } from './lists/grouped-list';
 export { Hero } from './lists/hero';
 export { Row } from './lists/row';
 export { RowFrame } from './lists/row-frame';
-export { Footnote, Section, SectionHeader } from './lists/section';
+export { Footnote, Section } from './lists/section';
 export { SwitchRow } from './lists/switch-row';
 export { useCloseScreen } from './navigation/use-close-screen';
 export { Badge, type BadgeProps } from './primitives/badge';
@@ -57,7 +51,6 @@ export { Sheet } from './screens/sheet';
 export { useSave } from './screens/use-save';
 export type { HeaderAction, MenuItem } from './system-controls/system-controls';
 export * from './theme/tokens';
-export type { Tone } from './theme/tone';
 export { useColors } from './theme/use-colors';
 export { useIsLargeText } from './theme/use-is-large-text';
 export { UiProvider } from './ui-provider';

@@ -48,7 +48,7 @@ export interface VariableLocator {
   projectServiceId?: string;
 }
 
-export async function listEnvironmentContents(
+async function listEnvironmentContents(
   executor: SqlExecutor,
   filter: { projectId: string; projectServiceId?: string },
 ): Promise<EnvironmentContents[]> {
