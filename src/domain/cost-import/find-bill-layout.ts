@@ -1,6 +1,5 @@
 import { BillError, createRowError, quoteCell } from './bill';
 import { BILL_FORMATS, type BillFormat } from './bill-formats';
-import { parseBillDate, splitTimestamp } from './parse-bill-date';
 import { parseCsvRows } from './read-csv-chunks';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -34,7 +33,7 @@ export function findBillLayout(text: string): BillLayout {
   for (const delimiter of DELIMITERS) {
     const rows = parseCsvRows(leadingLines, delimiter).data;
     for (const [rowIndex, header] of rows.entries()) {
-      const columns = matchHeader(header, rowIndex + 1, rows);
+      const columns = matchHeader(header, rowIndex + 1);
       if (!columns) continue;
       const preambleCurrency = findPreambleCurrency(rows.slice(0, rowIndex));
       return { ...columns, delimiter, header, headerRowNumber: rowIndex + 1, preambleCurrency };
@@ -48,7 +47,7 @@ export function findBillLayout(text: string): BillLayout {
   );
 }
 
-function matchHeader(header: string[], rowNumber: number, rows: readonly string[][]) {
+function matchHeader(header: string[], rowNumber: number) {
   if (header.length < 2) return null;
   const names = header.map(normalizeColumnName);
 
@@ -57,7 +56,7 @@ function matchHeader(header: string[], rowNumber: number, rows: readonly string[
     if (amountIndex === -1) continue;
     const dateIndex = format.dateColumns
       ? findColumn(names, format.dateColumns)
-      : findDateColumnByContent(header, rows.slice(rowNumber));
+      : header.findIndex((cell) => cell.trim() !== '' && !UNIT_PATTERN.test(cell));
     if (dateIndex === -1 || dateIndex === amountIndex) continue;
 
     for (const index of [dateIndex, amountIndex]) {
@@ -86,14 +85,6 @@ function normalizeColumnName(cell: string): string {
 
 function findColumn(names: readonly string[], candidates: readonly string[] = []): number {
   return candidates.map((name) => names.indexOf(name)).find((index) => index !== -1) ?? -1;
-}
-
-function findDateColumnByContent(header: readonly string[], rows: readonly string[][]): number {
-  return header.findIndex(
-    (name, index) =>
-      !UNIT_PATTERN.test(name) &&
-      rows.some((cells) => parseBillDate(splitTimestamp(cells[index] ?? '').dateText)),
-  );
 }
 
 function findPreambleCurrency(rows: readonly string[][]): string {

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
+import { compareStrings } from '../compare-strings';
 import {
   clampToMonth,
-  compareDates,
   getEarlierDate,
   getLaterDate,
   getMonth,
@@ -23,7 +23,7 @@ export interface PeriodAmounts {
 /** Sums `periods` by month and currency, and rounds each sum once. */
 export function sumByMonth(periods: readonly PeriodAmounts[], formatId: BillFormatId) {
   const sortedPeriods = [...periods].sort((first, second) =>
-    compareDates(first.coverage.start, second.coverage.start),
+    compareStrings(first.coverage.start, second.coverage.start),
   );
   const periodsByMonth = groupBy(sortedPeriods, ({ coverage }) => getMonth(coverage.start));
   const hasMonthlyRows = formatId === 'aws' && isMonthlyReport(sortedPeriods);
@@ -39,7 +39,7 @@ export function sumByMonth(periods: readonly PeriodAmounts[], formatId: BillForm
       sums.set(currency, value.plus(sums.get(currency) ?? 0));
     }
     return [...sums]
-      .sort(([first], [second]) => (first < second ? -1 : 1))
+      .sort(([first], [second]) => compareStrings(first, second))
       .map(([currency, sum]) => ({
         month,
         currency,

@@ -17,7 +17,7 @@ function listTotals(text: string, options = US_OPTIONS): string[] {
   );
 }
 
-function useDecimalCommas(text: string): string {
+function convertToDecimalCommas(text: string): string {
   const swapSeparators = (cell: string) =>
     cell.replace(/[.,]/g, (mark) => (mark === '.' ? ',' : '.'));
   const rows = Papa.parse<string[]>(text, { delimiter: ',' }).data.map((cells) =>
@@ -62,7 +62,7 @@ describe.each([
     ['with empty rows', text.replaceAll('\n', '\n\n,,\n')],
     ['in upper case', text.toUpperCase()],
     ['in lower case', text.toLowerCase()],
-    ['with semicolons and decimal commas', useDecimalCommas(text)],
+    ['with semicolons and decimal commas', convertToDecimalCommas(text)],
   ])('gives its totals %s', (_, variant) => {
     expect(listTotals(variant)).toEqual(expectedTotals);
   });

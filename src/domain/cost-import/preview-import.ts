@@ -4,6 +4,7 @@ import {
   getLaterDate,
   MIN_CALENDAR_DATE,
 } from '../dates/calendar-date';
+import { indexById } from '../index-by-id';
 import { createEstimate } from '../spend/estimates';
 import { findCurrentOccurrence, listOccurrences } from '../spend/occurrences';
 import type { Charge, SpendPayment, SpendPlan } from '../spend/spend-types';
@@ -44,7 +45,7 @@ export type RowSelection = Readonly<Record<string, boolean>>;
 /** Works out what each monthly total would be saved as. */
 export function previewImport(input: ImportInput): ImportRow[] {
   const { totals, projectServiceId, plan, payments, today } = input;
-  const paymentsById = new Map(payments.map((payment) => [payment.id, payment]));
+  const paymentsById = indexById(payments);
   const loggedPayments = plan ? listLoggedPayments(plan, payments) : [];
 
   return totals.map((total) => {

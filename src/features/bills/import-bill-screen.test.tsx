@@ -1,21 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listPayments } from '@/db/repositories/payments';
 import { deleteProjectService } from '@/db/repositories/project-services';
 import { importBill } from '@/operations/bills/import-bill';
 
 import { buildFocusCsv, buildSheet, parseValidBill } from '../../../test/bill-fixtures';
-import {
-  createCostsContext,
-  findTotal,
-  pressRadio,
-  waitForEditorToClose,
-} from '../../../test/cost-screens';
+import { createCostsContext, findTotal, waitForEditorToClose } from '../../../test/cost-screens';
 import type { TestContext } from '../../../test/create-test-context';
 import { renderApp } from '../../../test/render-app';
 import { seedPlan } from '../../../test/seed-costs';
 import { selectMenuItem } from '../../../test/system-controls';
-import { pressButton } from '../../../test/user-actions';
+import { pressButton, pressRadio } from '../../../test/user-actions';
 
 const DECEMBER_BILL = buildSheet('2026-12-31,62.00');
 
@@ -27,9 +22,9 @@ async function chooseFile({ dependencies }: TestContext, text: string) {
 async function openImportSheet() {
   const costs = await createCostsContext();
   const path = `/projects/service/${costs.projectServiceId}`;
-  await renderApp({ context: costs.context, path });
+  const { database } = await renderApp({ context: costs.context, path });
   await pressButton(/Import a bill/);
-  return costs;
+  return { ...costs, database };
 }
 
 test('imports a bill from Service Detail', async () => {
@@ -135,8 +130,7 @@ test('says that the service is gone when it is deleted', async () => {
 
   await act(() => deleteProjectService(database, projectServiceId));
 
-  await waitFor(() =>
-    expect(screen.queryByRole('button', { name: 'Choose a CSV file' })).toBeNull(),
-  );
-  expect(screen.getAllByText('This service is gone')).not.toHaveLength(0);
+  // Service Detail, behind the sheet, says the same.
+  expect(await screen.findAllByText('This service is gone')).not.toHaveLength(0);
+  expect(screen.queryByRole('button', { name: 'Choose a CSV file' })).toBeNull();
 });

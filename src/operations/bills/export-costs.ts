@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
 import { SERVICE_CATEGORY_LABELS } from '@/domain/catalog/catalog';
-import { compareDates, type DateRange } from '@/domain/dates/calendar-date';
+import { compareStrings } from '@/domain/compare-strings';
+import type { DateRange } from '@/domain/dates/calendar-date';
 import { UserFacingError } from '@/domain/errors';
 import { formatDecimalAmount } from '@/domain/money/format-money';
 import type { Charge } from '@/domain/spend/spend-types';
@@ -28,7 +29,7 @@ export async function exportCosts(
 ): Promise<void> {
   if (charges.length === 0) throw new UserFacingError('No charges to export in this range.');
   const data = [...charges]
-    .sort((first, second) => compareDates(first.date, second.date))
+    .sort((first, second) => compareStrings(first.date, second.date))
     .map((charge) => listCells(charge, details));
   const text = Papa.unparse({ fields: COLUMNS, data }, { escapeFormulae: FORMULA_PATTERN });
 
