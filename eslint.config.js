@@ -15,6 +15,14 @@ const LAYERS = [
 ];
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
+/** Node and Chromium have these built-ins, so no test fails on them. Hermes does not. */
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((restriction) => ({ ...restriction, message: 'Hermes lacks it on at least one platform.' }));
+
 const layerZones = LAYERS.flatMap((directories, layerIndex) =>
   directories.map((target) => ({
     target,
@@ -46,6 +54,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       'no-console': 'error',
+      'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
       'typescript/no-floating-promises': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-nodejs-modules': 'error',

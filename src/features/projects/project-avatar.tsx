@@ -26,8 +26,19 @@ export function ProjectAvatar({ project: { name, logoUri }, size }: ProjectAvata
   const { fileStore } = useDependencies();
   const uri = useSyncExternalStore(fileStore.subscribe, () => logoUri && fileStore.getUri(logoUri));
   const frame = { width: size, height: size, borderRadius: size * RADIUS_TO_SIZE_RATIO };
-  if (uri)
-    return <Image testID="project-logo" alt="" source={{ uri }} recyclingKey={uri} style={frame} />;
+  if (uri) {
+    // A copy in the image library's disk cache would outlive Wipe Data.
+    return (
+      <Image
+        testID="project-logo"
+        alt=""
+        source={{ uri }}
+        recyclingKey={uri}
+        cachePolicy="memory"
+        style={frame}
+      />
+    );
+  }
 
   const [initial] = name.trim();
   const glyphSize = size * GLYPH_TO_SIZE_RATIO;
