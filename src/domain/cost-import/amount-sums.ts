@@ -33,7 +33,7 @@ export function createAmountSummer(layout: BillLayout, locale: string) {
     sum.unambiguous = sum.unambiguous.plus(point ?? comma ?? ZERO);
   }
 
-  /** Call it after the last `addAmount`. Throws when the file does not settle the separator. */
+  /** Call it after the last `addAmount`. Throws when the file does not determine the separator. */
   function getValue(sum: AmountSum): Big {
     if (!firstAmbiguousRow) return sum.unambiguous;
     const [separator = inferFromDelimiter(layout, locale)] = seenSeparators;

@@ -19,6 +19,12 @@ export function deriveImportedPaymentId(
   return `${prefix.slice(0, 8)}-${prefix.slice(8)}-${IMPORTED_VERSION}${suffix}`;
 }
 
-export function isImportedPaymentId(id: string): boolean {
-  return id[VERSION_INDEX] === IMPORTED_VERSION;
+/** Whether `id` was derived from `projectServiceId`, for any month and currency. */
+export function isImportedInto(id: string, projectServiceId: string): boolean {
+  return id.slice(VERSION_INDEX) === IMPORTED_VERSION + projectServiceId.slice(VERSION_INDEX + 1);
+}
+
+/** Returns the part of an imported payment's ID that encodes its month and currency. */
+export function getMonthPrefix(id: string): string {
+  return id.slice(0, VERSION_INDEX);
 }

@@ -57,7 +57,7 @@ export function parseBillDate(dateText: string): DateReadings | null {
   const year = third.length === 2 ? `20${third}` : third;
   const dayFirst = buildDate(year, second, first);
   const monthFirst = buildDate(year, first, second);
-  // A month's name settles the order, and dates with points are written day first.
+  // A month's name determines the order, and dates with points are written day first.
   const isOrderFixed = /[a-z.]/.test(text);
   return isOrderFixed
     ? createReadings(dayFirst ?? monthFirst)

@@ -4,12 +4,13 @@ import {
   getLaterDate,
   MIN_CALENDAR_DATE,
 } from '../dates/calendar-date';
+import { groupBy } from '../group-by';
 import { indexById } from '../index-by-id';
 import { createEstimate } from '../spend/estimates';
 import { findCurrentOccurrence, listOccurrences } from '../spend/occurrences';
 import type { Charge, SpendPayment, SpendPlan } from '../spend/spend-types';
 import type { MonthlyTotal } from './bill';
-import { deriveImportedPaymentId, isImportedPaymentId } from './imported-payment-id';
+import { deriveImportedPaymentId, getMonthPrefix, isImportedInto } from './imported-payment-id';
 
 export interface ImportInput {
   totals: readonly MonthlyTotal[];
@@ -21,7 +22,7 @@ export interface ImportInput {
   today: string;
 }
 
-/** Why saving a month could lose or double an amount. `payment` is the saved one at stake. */
+/** Why saving a month could lose or double an amount. `payment` is the affected saved payment. */
 export interface ImportConflict {
   type: 'lowerTotal' | 'reassigned' | 'alreadyPaid';
   payment: SpendPayment;
@@ -42,10 +43,11 @@ export interface ImportRow {
 /** The user's choices by payment ID. */
 export type RowSelection = Readonly<Record<string, boolean>>;
 
-/** Works out what each monthly total would be saved as. */
+/** Computes the payment and the conflict of each monthly total. */
 export function previewImport(input: ImportInput): ImportRow[] {
   const { totals, projectServiceId, plan, payments, today } = input;
   const paymentsById = indexById(payments);
+  const paymentsByMonthPrefix = groupBy(payments, ({ id }) => getMonthPrefix(id));
   const loggedPayments = plan ? listLoggedPayments(plan, payments) : [];
 
   return totals.map((total) => {
@@ -62,7 +64,10 @@ export function previewImport(input: ImportInput): ImportRow[] {
     const savedPayment = paymentsById.get(payment.id) ?? null;
     const estimate = match?.estimate ?? null;
     const logged = loggedPayments.find(({ occurrence }) => occurrence === estimate?.date);
-    const paidConflict = logged ? { type: 'alreadyPaid' as const, payment: logged.payment } : null;
+    // An import into another service keeps its ID when the user moves it to this one.
+    const [movedPayment] = paymentsByMonthPrefix.get(getMonthPrefix(payment.id)) ?? [];
+    const duplicate = movedPayment ?? logged?.payment;
+    const paidConflict = duplicate ? { type: 'alreadyPaid' as const, payment: duplicate } : null;
     const conflict = savedPayment ? findOverwriteConflict(payment, savedPayment) : paidConflict;
     return { total, payment, savedPayment, estimate, conflict };
   });
@@ -107,7 +112,7 @@ function listLoggedPayments(plan: SpendPlan, payments: readonly SpendPayment[]) 
   return payments
     .filter(
       ({ id, planId, kind }) =>
-        planId === plan.id && kind === 'payment' && !isImportedPaymentId(id),
+        planId === plan.id && kind === 'payment' && !isImportedInto(id, plan.projectServiceId),
     )
     .map((payment) => ({ payment, occurrence: findCurrentOccurrence(plan, payment.paidOn) }));
 }

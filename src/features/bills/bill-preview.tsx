@@ -20,9 +20,10 @@ import {
   type SaveResult,
 } from '@/ui';
 
-import { BillSummary, BlankRowsNotice } from './bill-summary';
+import { BlankRowsNotice, OtherCurrencyNotice } from './bill-notices';
+import { BillSummary } from './bill-summary';
 import { MonthRow } from './month-row';
-import { OtherCurrencyNotice, PlanQuestion } from './plan-question';
+import { PlanQuestion } from './plan-question';
 import { useImportPreview } from './use-import-preview';
 
 interface BillPreviewProps {
@@ -44,7 +45,7 @@ export function BillPreview(props: BillPreviewProps) {
   const { query, plan, rows, selectedRows, selection, hasService, isAnswered } = preview;
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  async function save(): Promise<SaveResult> {
+  async function saveBill(): Promise<SaveResult> {
     setIsSubmitted(true);
     if (projectServiceId === null || !hasService || !isAnswered) return 'keep-open';
     if (selectedRows.length === 0) throw new UserFacingError('No month is selected to import.');
@@ -108,7 +109,7 @@ export function BillPreview(props: BillPreviewProps) {
       hasList
       hasUnsavedChanges
       isSaveDisabled={query.status !== 'success'}
-      onSave={save}
+      onSave={saveBill}
     >
       <GroupedList
         header={header}

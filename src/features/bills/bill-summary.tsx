@@ -7,7 +7,7 @@ import { formatCount } from '@/domain/format-count';
 import { formatTotals } from '@/domain/money/format-money';
 import { sumByCurrency } from '@/domain/money/money';
 import { useDependencies } from '@/platform/dependencies-context';
-import { Banner, Card, spacing, Text } from '@/ui';
+import { Card, spacing, Text } from '@/ui';
 
 import { BillFormatLogo } from './bill-format-logo';
 
@@ -49,16 +49,6 @@ export function BillSummary({ bill, fileName, selectedRows }: BillSummaryProps) 
       </View>
     </Card>
   );
-}
-
-export function BlankRowsNotice({ rowNumbers }: { rowNumbers: readonly number[] }) {
-  const [firstRowNumber] = rowNumbers;
-  if (firstRowNumber === undefined) return null;
-  const message =
-    rowNumbers.length === 1
-      ? `Row ${firstRowNumber} has no amount and isn’t counted.`
-      : `Row ${firstRowNumber} and ${rowNumbers.length - 1} more have no amount and aren’t counted.`;
-  return <Banner message={message} />;
 }
 
 const styles = StyleSheet.create({

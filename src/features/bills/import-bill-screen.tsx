@@ -32,7 +32,7 @@ function ServiceImportSteps({ projectServiceId }: { projectServiceId: string }) 
 }
 
 function ImportSteps(params: ImportBillParams) {
-  const { state, isPicking, pickFile, rereadFile, reset } = useBillReader();
+  const { state, isPicking, pickFile, rereadFile, resetReader } = useBillReader();
   const [projectServiceId, setProjectServiceId] = useState(params.projectServiceId ?? null);
   const pickLabel = state.status === 'idle' ? 'Choose a CSV file' : 'Choose another file';
   const pickButton = <Button label={pickLabel} isBusy={isPicking} onPress={pickFile} />;
@@ -46,7 +46,10 @@ function ImportSteps(params: ImportBillParams) {
       );
     case 'reading':
       return (
-        <Sheet title={TITLE} footer={<Button label="Cancel" variant="card" onPress={reset} />}>
+        <Sheet
+          title={TITLE}
+          footer={<Button label="Cancel" variant="card" onPress={resetReader} />}
+        >
           <ReadProgress fileName={state.fileName} percent={state.percent} />
         </Sheet>
       );
@@ -75,7 +78,7 @@ function ImportSteps(params: ImportBillParams) {
           projectServiceId={projectServiceId}
           onChangeService={setProjectServiceId}
           onChangeCurrency={(currency) => rereadFile(state.file, currency)}
-          onStartOver={reset}
+          onStartOver={resetReader}
         />
       );
   }

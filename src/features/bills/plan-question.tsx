@@ -1,6 +1,4 @@
-import type { MonthlyTotal } from '@/domain/cost-import/bill';
 import type { Plan } from '@/domain/records/plan';
-import { isPlanActive } from '@/domain/spend/occurrences';
 import { getPlanAmount } from '@/domain/spend/plan-prices';
 import { getPlanName, PERIOD_LABELS } from '@/features/costs/cost-labels';
 import { useCostFormatters } from '@/features/costs/use-cost-formatters';
@@ -63,26 +61,5 @@ export function PlanQuestion({
         <Banner message="A month’s bill replaces only one weekly estimate, so the other weeks still count. Make the plan monthly to replace them all." />
       )}
     </>
-  );
-}
-
-interface OtherCurrencyNoticeProps {
-  plans: readonly Plan[];
-  totals: readonly MonthlyTotal[];
-  today: string;
-}
-
-/** Explains why an active plan is missing from the question. */
-export function OtherCurrencyNotice({ plans, totals, today }: OtherCurrencyNoticeProps) {
-  const plan = plans.find(
-    (candidate) =>
-      isPlanActive(candidate, today) &&
-      totals.every(({ currency }) => currency !== candidate.currency),
-  );
-  if (!plan) return null;
-  return (
-    <Banner
-      message={`${getPlanName(plan)} is in ${plan.currency}, so this bill can’t replace its estimate. Both will count.`}
-    />
   );
 }

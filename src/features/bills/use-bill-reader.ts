@@ -59,7 +59,7 @@ export function useBillReader() {
     pickFile: () => void pickFile().catch(showUnexpectedFailure),
     rereadFile: (file: BillFile, defaultCurrency: string) =>
       void readFile(file, defaultCurrency).catch(showUnexpectedFailure),
-    reset() {
+    resetReader() {
       currentRead.current?.abort();
       setState({ status: 'idle' });
     },

@@ -15,7 +15,7 @@ import { loadImportTarget, type ImportTarget } from '@/operations/bills/load-imp
 /** A plan's ID, null for "not a plan's payment", or undefined while unanswered. */
 export type PlanAnswer = string | null | undefined;
 
-/** Stands in until a service is chosen, so the totals show at once. */
+/** The target while no service is loaded, so the totals render immediately. */
 const EMPTY_TARGET: ImportTarget = { projectServiceId: '', plans: [], payments: [] };
 
 /** Holds the user's choices, and derives what importing `bill` into the service would save. */

@@ -1,11 +1,16 @@
-import { deletePayment, listPayments, updatePayment } from '@/db/repositories/payments';
+import {
+  createPayment,
+  deletePayment,
+  listPayments,
+  updatePayment,
+} from '@/db/repositories/payments';
 import { deriveImportedPaymentId } from '@/domain/cost-import/imported-payment-id';
 import type { PlanInput } from '@/domain/records/plan';
 
 import { buildSheet, parseValidBill } from '../../../test/bill-fixtures';
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
-import { seedPayment, seedPlan } from '../../../test/seed-costs';
+import { seedPlan } from '../../../test/seed-costs';
 import { loadSpend } from '../costs/load-spend';
 import { importBill, type BillImport } from './import-bill';
 
@@ -130,6 +135,17 @@ describe('importing again', () => {
     expect(await listPayments(database)).toMatchObject([{ projectServiceId, amountMinor: 1000 }]);
   });
 
+  test('skips a month that was moved here from another service', async () => {
+    const { database, importRows, decemberId, getDecemberTotal } = await createService();
+    const { projectServiceId } = await createTestStack(database, 'Other');
+    await importRows(['2026-12-03,10']);
+    await updatePayment(database, decemberId, { projectServiceId });
+
+    await importRows(['2026-12-03,10'], { projectServiceId });
+
+    expect(await getDecemberTotal()).toBe(1000);
+  });
+
   test('saves no month when one write fails', async () => {
     const { database, projectServiceId, importRows } = await createService();
     await importRows(['2026-12-03,10']);
@@ -193,11 +209,18 @@ describe('a service with a plan of 50.00', () => {
     expect(await listPayments(database)).toMatchObject([{ kind: 'usage' }, { kind: 'usage' }]);
   });
 
-  test('skips a period whose payment the user has logged', async () => {
+  test.each([
+    ['the user', '0b9d6f1e-7c52-4a3d-9e81-5f2c7a40d6b3'],
+    ['an assistant with an idempotency key', '0b9d6f1e-7c52-8a3d-9e81-5f2c7a40d6b3'],
+  ])('skips a period whose payment was logged by %s', async (_, id) => {
     const { database, projectServiceId, importRows, createPlanId, getDecemberTotal } =
       await createService();
     const planId = await createPlanId();
-    await seedPayment(database, projectServiceId, {
+    await createPayment(database, {
+      id,
+      projectServiceId,
+      kind: 'payment',
+      currency: 'USD',
       planId,
       paidOn: '2026-12-02',
       amountMinor: 6200,

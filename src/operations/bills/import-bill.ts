@@ -42,7 +42,7 @@ export function importBill(
       transaction,
       newRows.map(({ payment }) => ({ ...payment, note })),
     );
-    // An update leaves the note alone, since the user may have edited it.
+    // An update omits `note`, since the user may have edited it.
     for (const { payment, savedPayment } of rows) {
       if (savedPayment) await updatePayment(transaction, payment.id, payment);
     }
