@@ -136,7 +136,8 @@ async function recreateVariables(transaction: SqlExecutor, records: SavedRecord<
   return newIds;
 }
 
-function getGroupedKey({ envGroupId, key }: Pick<Variable, 'envGroupId' | 'key'>): string {
+/** The same for variables that have one key in one group. */
+export function getGroupedKey({ envGroupId, key }: Pick<Variable, 'envGroupId' | 'key'>): string {
   return `${envGroupId}/${key}`;
 }
 

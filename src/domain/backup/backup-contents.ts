@@ -1,3 +1,4 @@
+import { countBy } from '../count-by';
 import { groupBy } from '../group-by';
 import type { RecordData, RecordType } from '../records/record-types';
 import type { VersionedRecord } from '../records/versioned-record';
@@ -59,8 +60,7 @@ export function getVersionKey({ credentialId, version }: VersionReference): stri
 
 /** Describes `contents` without any secret value. */
 export function summarizeBackup(contents: BackupContents): BackupSummary {
-  const recordCounts: RecordCounts = {};
-  for (const { type } of contents.records) recordCounts[type] = (recordCounts[type] ?? 0) + 1;
+  const recordCounts = Object.fromEntries(countBy(contents.records, ({ type }) => type));
   const undecryptedCredentials = listUndecryptedCredentials(contents);
   return { createdAt: contents.createdAt, recordCounts, undecryptedCredentials };
 }

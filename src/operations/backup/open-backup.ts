@@ -9,6 +9,7 @@ import { parseBackupRecord, parsePayload } from '@/domain/backup/backup-payload'
 import { parseRecoveryCode } from '@/domain/backup/recovery-code';
 import type { Cryptography } from '@/platform/cryptography/cryptography';
 import type { FilePicker } from '@/platform/files/file-picker';
+import { yieldToEventLoop } from '@/platform/yield-to-event-loop';
 
 import { decryptPayload } from './backup-encryption';
 
@@ -46,7 +47,7 @@ export async function openBackup(
   for (const [index, input] of payload.records.entries()) {
     if (index > 0 && index % BATCH_RECORD_COUNT === 0) {
       onProgress?.(index / payload.records.length);
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
     }
     const record = parseBackupRecord(input);
     if (record) records.push(record);

@@ -1,5 +1,6 @@
 import { listLiveRecords, readTombstones } from '@/db/queries/backup-records';
 import { readStoredVersions } from '@/db/records/stored-records';
+import { getGroupedKey } from '@/db/repositories/variables';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { selectRecords, type LiveRecord } from '@/domain/backup/backup-contents';
 import { groupBy } from '@/domain/group-by';
@@ -50,16 +51,13 @@ async function omitEncryptedVariables(executor: SqlExecutor, records: LiveRecord
   const plainVariables = selectRecords(records, 'variable').filter(({ data }) => data.value !== '');
   if (plainVariables.length === 0) return records;
 
-  const getGroupedKey = ({ data }: LiveRecord<'variable'>) => `${data.envGroupId}/${data.key}`;
   const linkedKeys = new Set(
     (await listLiveRecords(executor, 'variable'))
       .filter(({ data }) => data.credentialId !== null)
-      .map(getGroupedKey),
+      .map(({ data }) => getGroupedKey(data)),
   );
   const encryptedIds = new Set(
-    plainVariables
-      .filter((variable) => linkedKeys.has(getGroupedKey(variable)))
-      .map(({ id }) => id),
+    plainVariables.filter(({ data }) => linkedKeys.has(getGroupedKey(data))).map(({ id }) => id),
   );
   return records.filter(({ id }) => !encryptedIds.has(id));
 }

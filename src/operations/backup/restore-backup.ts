@@ -8,6 +8,7 @@ import {
   type BackupSecret,
   type LiveRecord,
 } from '@/domain/backup/backup-contents';
+import { indexById } from '@/domain/index-by-id';
 import type { FileStore } from '@/platform/files/file-store';
 
 import { encryptCredentialValues } from '../credentials/credential-encryption';
@@ -61,7 +62,7 @@ async function listSecretsToEncrypt(
     ...(await listLiveRecords(database, 'credentialValue')),
   ];
   // The stored copy replaces the backup's copy with the same ID, as it does in the merge.
-  const copiesById = new Map(copies.map((copy) => [copy.id, copy]));
+  const copiesById = indexById(copies);
   const decryptedSecrets = await decryptCopies(dependencies, [...copiesById.values()]);
   return backup.secrets.filter((secret) => !decryptedSecrets.has(getVersionKey(secret)));
 }
