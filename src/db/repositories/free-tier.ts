@@ -7,13 +7,23 @@ import { getSettings } from './settings';
 
 const LIMITED_TYPES = { projects: 'project', credentials: 'credential' } as const;
 
+/** Returns how many more records the entitlement allows, which is `Infinity` with Pro. */
+export async function getRemainingCount(
+  executor: SqlExecutor,
+  limit: FreeTierLimit,
+): Promise<number> {
+  if ((await getSettings(executor)).entitlement === 'pro') return Infinity;
+  const recordCount = await countRecords(executor, LIMITED_TYPES[limit]);
+  return Math.max(0, FREE_TIER_LIMITS[limit] - recordCount);
+}
+
 /** Throws a `FreeTierLimitError` when `addedCount` more records need Pro. */
 export async function assertWithinFreeTier(
   executor: SqlExecutor,
   limit: FreeTierLimit,
   addedCount: number,
 ): Promise<void> {
-  if (addedCount === 0 || (await getSettings(executor)).entitlement === 'pro') return;
-  const recordCount = await countRecords(executor, LIMITED_TYPES[limit]);
-  if (recordCount + addedCount > FREE_TIER_LIMITS[limit]) throw new FreeTierLimitError(limit);
+  if (addedCount > 0 && addedCount > (await getRemainingCount(executor, limit))) {
+    throw new FreeTierLimitError(limit);
+  }
 }

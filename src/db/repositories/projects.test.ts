@@ -157,3 +157,26 @@ describe('attachServices', () => {
     );
   });
 });
+
+describe('project names', () => {
+  test("updateProject rejects another project's name", async () => {
+    const { database } = await createTestContext();
+    await insertProject(database, { name: 'Acme' });
+    const { id } = await insertProject(database, { name: 'Globex' });
+
+    await expect(updateProject(database, id, { name: 'ACME' })).rejects.toMatchObject({
+      field: 'name',
+    });
+    expect(await findProject(database, id)).toMatchObject({ name: 'Globex' });
+  });
+
+  test('updateProject saves other fields of a project whose name is already duplicated', async () => {
+    const { database } = await createTestContext();
+    await insertProject(database, { name: 'Acme' });
+    const { id } = await insertProject(database, { name: 'Acme' });
+
+    await updateProject(database, id, { name: 'Acme', category: 'API' });
+
+    expect(await findProject(database, id)).toMatchObject({ category: 'API' });
+  });
+});

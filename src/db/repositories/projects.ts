@@ -8,6 +8,7 @@ import { createRecord, updateRecord } from '../records/write-records';
 import { projects } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 import { assertWithinFreeTier } from './free-tier';
+import { assertUniqueName } from './unique-name';
 
 export function listProjects(executor: SqlExecutor): Promise<Project[]> {
   return listRecords(executor, 'project', { orderBy: sql`${projects.name} collate nocase` });
@@ -25,12 +26,17 @@ export function insertProject(executor: SqlExecutor, input: ProjectInput): Promi
   });
 }
 
-export async function updateProject(
+/** Two projects that synced with one name stay editable; only a new name must be unused. */
+export function updateProject(
   executor: SqlExecutor,
   id: string,
   changes: Partial<ProjectInput>,
 ): Promise<Project> {
-  return (await updateRecord(executor, 'project', id, changes)).current;
+  return executor.transaction(async (transaction) => {
+    const { previous, current } = await updateRecord(transaction, 'project', id, changes);
+    if (current.name !== previous.name) assertUniqueName(current, await listProjects(transaction));
+    return current;
+  });
 }
 
 /** Deletes everything in the project except its credentials, which become unlinked. */

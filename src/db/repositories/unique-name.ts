@@ -1,7 +1,8 @@
 import { DuplicateError } from '@/domain/errors';
 
 interface NamedRecord {
-  id: string;
+  /** Undefined for a record that is not saved yet. */
+  id?: string;
   name: string;
 }
 

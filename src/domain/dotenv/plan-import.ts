@@ -28,6 +28,7 @@ export type SkipReason =
   | 'invalid-key'
   | 'invalid-value'
   | 'empty-replacement'
+  | 'free-limit'
   | 'saved-conflict';
 
 /** Holds no text of the line besides its key, since the rest may be a secret. */

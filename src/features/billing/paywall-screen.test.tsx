@@ -40,3 +40,10 @@ test('says when there is no purchase to restore', async () => {
   await pressButton('Restore purchase');
   expect(await screen.findByText(/no Pro purchase to restore/)).toBeOnTheScreen();
 });
+
+test('names the limit and says that Pro is a single purchase', async () => {
+  await renderApp({ path: '/sheets/paywall?reason=projects' });
+  expect(
+    await screen.findByText('The free plan holds 2 projects. One purchase. No subscription.'),
+  ).toBeOnTheScreen();
+});

@@ -10,10 +10,12 @@ import type { PaywallReason } from './use-paywall';
 import { useProOffer, type OfferNotice } from './use-pro-offer';
 
 const REASON_MESSAGES: Record<PaywallReason, string> = {
-  projects: `The free plan holds ${FREE_TIER_LIMITS.projects} projects.\nGo Pro to add another.`,
-  credentials: `The free plan holds ${FREE_TIER_LIMITS.credentials} credentials.\nGo Pro to store more.`,
-  assistant: 'The assistant server is part of Pro.\nGo Pro to turn it on.',
+  projects: `The free plan holds ${FREE_TIER_LIMITS.projects} projects.`,
+  credentials: `The free plan holds ${FREE_TIER_LIMITS.credentials} credentials.`,
+  assistant: 'The assistant server is part of Pro.',
 };
+
+const TERMS_MESSAGE = 'One purchase. No subscription.';
 
 const NOTICES: Record<OfferNotice, ComponentProps<typeof Banner>> = {
   unreachable: { tone: 'error', message: 'Couldn’t reach the store. Check your connection.' },
@@ -41,7 +43,9 @@ export function PaywallScreen({ reason }: { reason?: PaywallReason }) {
   }, [entitlement, closeScreen]);
 
   const isPro = entitlement === 'pro';
-  const offerMessage = (reason && REASON_MESSAGES[reason]) ?? 'One purchase. No subscription.';
+  const offerMessage = [reason && REASON_MESSAGES[reason], TERMS_MESSAGE]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <Sheet title="" footer={entitlement === 'free' && <StoreButtons offer={offer} />}>

@@ -72,3 +72,9 @@ test('deselects a custom service when it is deleted', async () => {
   expect(await screen.findByRole('button', { name: 'Add' })).toBeDisabled();
   expect(await listCustomServices(database)).toEqual([]);
 });
+
+test('suggests a service for a misspelled name', async () => {
+  await openCatalog();
+  await enterText('Search the catalog', 'hetzer');
+  expect(await screen.findByRole('checkbox', { name: /^Hetzner/ })).toBeOnTheScreen();
+});

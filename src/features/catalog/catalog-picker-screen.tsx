@@ -7,7 +7,11 @@ import { findProject } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
 import type { CatalogService, ServiceCategory } from '@/domain/catalog/catalog';
-import { createCatalogIndex, searchCatalog } from '@/domain/catalog/search-catalog';
+import {
+  createCatalogIndex,
+  listNearMatches,
+  searchCatalog,
+} from '@/domain/catalog/search-catalog';
 import {
   ChipRail,
   EditorSheet,
@@ -54,6 +58,9 @@ function CatalogPicker({ projectId, services, attachedIds }: Catalog) {
   const index = useMemo(() => createCatalogIndex(services), [services]);
   // A custom service can be deleted while it is selected.
   const selectedIds = toggledIds.filter((id) => services.some((service) => service.id === id));
+
+  const matches = searchCatalog(index, searchText, category);
+  const nearMatches = matches.length === 0 && !category ? listNearMatches(index, searchText) : [];
 
   function toggleService(id: string) {
     playSelectionHaptic();
@@ -104,7 +111,10 @@ function CatalogPicker({ projectId, services, attachedIds }: Catalog) {
             </Section>
           </>
         }
-        sections={[{ key: 'services', items: searchCatalog(index, searchText, category) }]}
+        sections={[
+          { key: 'services', items: matches },
+          { key: 'near-matches', title: 'Did you mean', items: nearMatches },
+        ]}
         getKey={({ id }) => id}
         renderItem={(service) => (
           <CatalogRow

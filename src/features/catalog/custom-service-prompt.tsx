@@ -27,7 +27,7 @@ export interface CustomServiceDraft {
 interface CustomServicePromptProps {
   draft: CustomServiceDraft;
   catalogServices: readonly CatalogService[];
-  onCreate: (service: CatalogService) => void;
+  onCreate?: (service: CatalogService) => void;
   onClose: () => void;
 }
 
@@ -51,8 +51,12 @@ export function CustomServicePrompt({
   );
 
   async function saveService(name: string) {
-    if (draft.id === undefined) onCreate(await createCustomService(database, { name, category }));
-    else await updateCustomService(database, draft.id, { name, category });
+    if (draft.id === undefined) {
+      const service = await createCustomService(database, { name, category });
+      onCreate?.(service);
+    } else {
+      await updateCustomService(database, draft.id, { name, category });
+    }
   }
 
   return (
@@ -61,7 +65,11 @@ export function CustomServicePrompt({
       label="Name"
       autoCapitalize="words"
       initialValue={draft.name}
-      footnote="It joins your catalog, so any project can use it."
+      footnote={
+        draft.id === undefined
+          ? 'It joins your catalog, so any project can use it.'
+          : 'It changes in every project that uses it.'
+      }
       schema={nameSchema}
       onSave={saveService}
       onClose={onClose}

@@ -48,3 +48,12 @@ test('Service Detail opens the charges that it does not list', async () => {
 
   expect(await screen.findByRole('heading', { name: 'January 2026' })).toBeOnTheScreen();
 });
+
+test('Service Detail says that a plan starting today is due today', async () => {
+  const { context, database, projectServiceId } = await createCostsContext();
+  await seedPlan(database, projectServiceId, { name: '', startDate: '2027-01-11' });
+
+  await renderApp({ context, path: `/projects/service/${projectServiceId}` });
+
+  expect(await screen.findByText('Due today')).toBeOnTheScreen();
+});

@@ -45,7 +45,9 @@ function PlansSection({ projectServiceId, costs, today }: SectionProps) {
   function describeStatus(plan: Plan): string {
     const renewal = costs.nextRenewals.find(({ planId }) => planId === plan.id);
     if (plan.startDate > today) return `Starts ${formatDay(plan.startDate)}`;
+    if (renewal?.date === today) return 'Due today';
     if (renewal) return `Renews ${formatDay(renewal.date)}`;
+    if (plan.endDate === today) return 'Ends today';
     return `${hasEndedBefore(plan, today) ? 'Ended' : 'Ends'} ${formatDay(plan.endDate ?? today)}`;
   }
 
@@ -66,7 +68,11 @@ function PlansSection({ projectServiceId, costs, today }: SectionProps) {
         <Row
           key={plan.id}
           title={getPlanName(plan)}
-          subtitle={`${PERIOD_LABELS[plan.period]} · ${describeStatus(plan)}`}
+          subtitle={
+            plan.name
+              ? `${PERIOD_LABELS[plan.period]} · ${describeStatus(plan)}`
+              : describeStatus(plan)
+          }
           icon="repeat"
           iconColor={hasEndedBefore(plan, today) ? 'gray' : 'blue'}
           value={formatAmount({ ...plan, amountMinor: getPlanAmount(plan, today) })}

@@ -8,12 +8,18 @@ import { groupBy } from '@/domain/group-by';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import { PickerRow, QueryRow, sizes, type PickerOption } from '@/ui';
 
-async function listServicesByProject(executor: SqlExecutor, projectId: string | undefined) {
-  const services = await listProjectServices(executor, { projectId });
-  const servicesByProjectId = groupBy(services, (service) => service.projectId);
-  return (await listProjects(executor)).flatMap(({ id, name }) =>
+import { AddServiceRow } from './add-service-row';
+
+async function loadServiceChoices(executor: SqlExecutor, projectId: string | undefined) {
+  const projects = (await listProjects(executor)).filter(({ id }) => id === (projectId ?? id));
+  const servicesByProjectId = groupBy(
+    await listProjectServices(executor, { projectId }),
+    (service) => service.projectId,
+  );
+  const services = projects.flatMap(({ id, name }) =>
     (servicesByProjectId.get(id) ?? []).map((service) => ({ ...service, projectName: name })),
   );
+  return { projects, services };
 }
 
 interface ProjectServiceFieldProps {
@@ -33,11 +39,11 @@ export function ProjectServiceField({
   isOptional,
   ...rowProps
 }: ProjectServiceFieldProps) {
-  const query = useQuery(listServicesByProject, projectId ?? undefined);
+  const query = useQuery(loadServiceChoices, projectId ?? undefined);
   const options = useMemo<PickerOption<string | null>[]>(
     () => [
       ...(isOptional ? [{ value: null, label: 'None' }] : []),
-      ...(query.status === 'success' ? query.data : []).map((service) => ({
+      ...(query.status === 'success' ? query.data.services : []).map((service) => ({
         value: service.id,
         label: service.catalogService.name,
         subtitle: service.projectName,
@@ -48,16 +54,25 @@ export function ProjectServiceField({
   );
   return (
     <QueryRow title="Service" query={query}>
-      {(services) => {
+      {({ projects, services }) => {
         const selected = services.find(({ id }) => id === rowProps.value)?.catalogService;
         return (
-          <PickerRow
-            {...rowProps}
-            label="Service"
-            options={options}
-            valueIcon={selected && <ServiceLogo service={selected} size={sizes.smallLogo} />}
-            emptyMessage="Add a service to one of your projects first."
-          />
+          <>
+            <PickerRow
+              {...rowProps}
+              label="Service"
+              options={options}
+              valueIcon={selected && <ServiceLogo service={selected} size={sizes.smallLogo} />}
+              emptyMessage="Add a service to one of your projects first."
+            />
+            {!selected && !isOptional && (
+              <AddServiceRow
+                projects={projects}
+                projectServiceIds={services.map(({ id }) => id)}
+                onAdd={rowProps.onChange}
+              />
+            )}
+          </>
         );
       }}
     </QueryRow>

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { deleteProjectService } from '@/db/repositories/project-services';
+import { createCustomService } from '@/db/repositories/custom-services';
+import { attachServices, deleteProjectService } from '@/db/repositories/project-services';
 
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
@@ -44,4 +45,19 @@ test('closes with its child screens when the service is removed elsewhere', asyn
 test('shows the not-found state for a stale link', async () => {
   await renderApp({ path: '/projects/service/unknown' });
   expect(await screen.findByText('This service is gone')).toBeOnTheScreen();
+});
+
+test('renames a custom service', async () => {
+  const context = await createTestContext();
+  const { database } = context;
+  const { projectId } = await createTestStack(database);
+  const { id } = await createCustomService(database, { name: 'Ofice NAS', category: 'other' });
+  const [service] = await attachServices(database, projectId, [id]);
+  await renderApp({ context, path: `/projects/service/${service?.id}` });
+
+  await selectMenuItem('Service actions', 'Edit service');
+  await enterText('Name', 'Office NAS');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Office NAS' })).toBeOnTheScreen();
 });

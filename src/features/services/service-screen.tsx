@@ -1,16 +1,18 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { listCatalogServices } from '@/db/repositories/custom-services';
 import { findProjectService } from '@/db/repositories/project-services';
 import { findProject } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
-import { SERVICE_CATEGORY_LABELS } from '@/domain/catalog/catalog';
+import { SERVICE_CATEGORY_LABELS, type CatalogService } from '@/domain/catalog/catalog';
 import type { ProjectService } from '@/domain/records/project-service';
+import { CustomServicePrompt } from '@/features/catalog/custom-service-prompt';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import { ServiceCostsSection } from '@/features/costs/service-costs-section';
 import { ServiceCredentialsSection } from '@/features/credentials/service-credentials-section';
 import { ServiceVariablesSection } from '@/features/environments/service-variables-section';
-import { Hero, QueryScreen, Screen, showToast, sizes, useCloseScreen } from '@/ui';
+import { Hero, QueryScreen, Screen, showToast, sizes, useCloseScreen, type MenuItem } from '@/ui';
 
 import { ServiceNotesSection } from './service-notes-section';
 import { useRemoveService } from './use-remove-service';
@@ -18,18 +20,34 @@ import { useRemoveService } from './use-remove-service';
 async function loadService(executor: SqlExecutor, projectServiceId: string) {
   const service = await findProjectService(executor, projectServiceId);
   const project = service && (await findProject(executor, service.projectId));
-  return service && project && { service, projectName: project.name };
+  if (!service || !project) return null;
+  return {
+    service,
+    projectName: project.name,
+    catalogServices: await listCatalogServices(executor),
+  };
 }
 
 interface LoadedServiceProps {
   service: ProjectService;
   projectName: string;
+  catalogServices: readonly CatalogService[];
   highlightedVariableId?: string;
 }
 
-function LoadedService({ service, projectName, highlightedVariableId }: LoadedServiceProps) {
+function LoadedService(props: LoadedServiceProps) {
+  const { service, projectName, catalogServices, highlightedVariableId } = props;
   const { catalogService } = service;
   const removeService = useRemoveService(service);
+  const [isEditing, setIsEditing] = useState(false);
+  const isEditable = catalogServices.some(
+    ({ id, isCustom }) => isCustom && id === catalogService.id,
+  );
+  const editItem: MenuItem = {
+    label: 'Edit service',
+    icon: 'edit',
+    onSelect: () => setIsEditing(true),
+  };
   const variablesSection = (
     <ServiceVariablesSection
       projectServiceId={service.id}
@@ -45,6 +63,7 @@ function LoadedService({ service, projectName, highlightedVariableId }: LoadedSe
           label: 'Service actions',
           icon: 'more',
           items: [
+            ...(isEditable ? [editItem] : []),
             {
               label: 'Remove service',
               icon: 'delete',
@@ -66,6 +85,13 @@ function LoadedService({ service, projectName, highlightedVariableId }: LoadedSe
       {!highlightedVariableId && variablesSection}
       <ServiceCredentialsSection projectServiceId={service.id} />
       <ServiceNotesSection service={service} />
+      {isEditing && (
+        <CustomServicePrompt
+          draft={catalogService}
+          catalogServices={catalogServices}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </Screen>
   );
 }

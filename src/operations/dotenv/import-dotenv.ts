@@ -35,6 +35,8 @@ export interface ImportedVariable extends Pick<
 > {
   /** An existing credential with this value, to link instead of creating one. */
   credentialId?: string;
+  /** Applies to a new key. A changed key keeps its service. */
+  projectServiceId?: string;
 }
 
 export interface ImportDotenvInput {
@@ -90,8 +92,8 @@ export function importDotenv(
     if (newVariables.length > 0) {
       const groupId = await resolveGroupId(transaction, environmentId, envGroupId);
       for (const variable of newVariables) {
-        const content = getContent(variable);
-        writes.push({ envGroupId: groupId, key: variable.key, projectServiceId: null, content });
+        const { key, projectServiceId = null } = variable;
+        writes.push({ envGroupId: groupId, key, projectServiceId, content: getContent(variable) });
       }
     }
     await writeVariables(transaction, dependencies, environment, writes);

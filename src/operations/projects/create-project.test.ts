@@ -50,3 +50,13 @@ test('saves nothing for an unknown templateId', async () => {
   );
   expect(await listProjects(database)).toEqual([]);
 });
+
+test('rejects a used name in any letter case, before the free limit', async () => {
+  const { database } = await createTestContext();
+  await createProject(database, { name: 'Acme' });
+  await createProject(database, { name: 'Globex' });
+
+  await expect(createProject(database, { name: 'acme ' })).rejects.toThrow(
+    '“acme” already exists. Choose another name.',
+  );
+});

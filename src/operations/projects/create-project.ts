@@ -1,6 +1,7 @@
 import { createEnvironment } from '@/db/repositories/environments';
 import { attachServices } from '@/db/repositories/project-services';
-import { insertProject } from '@/db/repositories/projects';
+import { insertProject, listProjects } from '@/db/repositories/projects';
+import { assertUniqueName } from '@/db/repositories/unique-name';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { findProjectTemplate } from '@/domain/catalog/project-templates';
 import { NotFoundError } from '@/domain/errors';
@@ -13,6 +14,9 @@ export function createProject(executor: SqlExecutor, input: ProjectInput): Promi
   return executor.transaction(async (transaction) => {
     const template = input.templateId ? findProjectTemplate(input.templateId) : null;
     if (template === undefined) throw new NotFoundError('template');
+
+    // Checked before the free limit, so that the paywall never opens for a save that must fail.
+    assertUniqueName({ name: input.name.trim() }, await listProjects(transaction));
 
     const category = input.category ?? template?.projectCategory;
     const project = await insertProject(transaction, { ...input, category });

@@ -89,7 +89,7 @@ export function AmountField(props: AmountFieldProps) {
       {isPickerOpen && onChangeCurrency && (
         <PickerSheet
           title="Currency"
-          options={listCurrencyOptions(usedCurrencies)}
+          options={listCurrencyOptions([currency, ...usedCurrencies])}
           value={currency}
           onChange={onChangeCurrency}
           onClose={() => setIsPickerOpen(false)}

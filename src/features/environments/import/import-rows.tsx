@@ -1,7 +1,8 @@
-import type { ImportEntry, SkippedLine, SkipReason } from '@/domain/dotenv/plan-import';
+import type { SkippedLine, SkipReason } from '@/domain/dotenv/plan-import';
 import { IconButton, Row, Text } from '@/ui';
 
 import { getValueExcerpt, LockedNote, PlainValuePreview } from '../value-preview';
+import type { PreviewEntry } from './select-entries';
 
 const SKIP_REASONS: Record<SkipReason, string> = {
   unparsable: 'Not in the form KEY=value, or a quote isn’t closed',
@@ -9,13 +10,9 @@ const SKIP_REASONS: Record<SkipReason, string> = {
   'invalid-key': 'Keys use capital letters, digits and _',
   'invalid-value': 'The value is too long or isn’t text',
   'empty-replacement': 'Empty in the file, so the saved value stays',
+  'free-limit': 'Above the free plan’s credential limit',
   'saved-conflict': 'Already defined more than once here',
 };
-
-export interface PreviewEntry extends ImportEntry {
-  /** The existing credential that the variable will link to. */
-  credential?: { id: string; name: string };
-}
 
 function describeEncryption({ credential, replacesSecret }: PreviewEntry): string {
   if (credential) return `Links to “${credential.name}”`;

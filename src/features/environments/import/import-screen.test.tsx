@@ -123,3 +123,36 @@ test('compares with no secret when the lock refuses', async () => {
   await screen.findByText(/Couldn’t confirm it’s you/);
   expect(screen.queryByText('Already up to date')).toBeNull();
 });
+
+test('imports all but the secrets above the free limit on request', async () => {
+  const { readValues } = await renderEnvironment({ API_KEY: 'hunter2' });
+  const secretLines = Array.from({ length: 11 }, (_, index) => `SECRET_${index}=abc`);
+  await previewText([...secretLines, 'PORT=3000'].join('\n'));
+
+  await setSwitch('Skip 2 secrets', true);
+  await confirmImport();
+
+  const values = await readValues();
+  expect(values).toMatchObject({ SECRET_8: 'encrypted:abc', PORT: '3000' });
+  expect(Object.keys(values)).toHaveLength(11);
+});
+
+test('assigns a new key to the service that it names', async () => {
+  const { getVariable, projectServiceId } = await renderEnvironment();
+  await previewText('VERCEL_TOKEN=abc\nPORT=3000');
+
+  await confirmImport();
+
+  expect(await getVariable('VERCEL_TOKEN')).toMatchObject({ projectServiceId });
+  expect(await getVariable('PORT')).toMatchObject({ projectServiceId: null });
+});
+
+test('assigns no service on request', async () => {
+  const { getVariable } = await renderEnvironment();
+  await previewText('VERCEL_TOKEN=abc');
+
+  await setSwitch('Match 1 key to services', false);
+  await confirmImport();
+
+  expect(await getVariable('VERCEL_TOKEN')).toMatchObject({ projectServiceId: null });
+});

@@ -5,7 +5,7 @@ import { useCaptureProtection } from '@/features/lock/use-capture-protection';
 import { pickDotenvText } from '@/operations/dotenv/read-dotenv-source';
 import {
   findEnvironmentDetail,
-  type EnvironmentContents,
+  type EnvironmentDetail,
 } from '@/operations/variables/load-environments';
 import { useDependencies } from '@/platform/dependencies-context';
 import { EditorSheet, InputRow, QueryScreen, Row, Section, useEditorAction } from '@/ui';
@@ -18,17 +18,17 @@ export function ImportScreen({ environmentId }: { environmentId: string }) {
   useCaptureProtection();
   return (
     <QueryScreen query={query} recordName="environment" isSheet>
-      {({ environment }) => <ImportSteps environment={environment} />}
+      {(detail) => <ImportSteps detail={detail} />}
     </QueryScreen>
   );
 }
 
-function ImportSteps({ environment }: { environment: EnvironmentContents }) {
+function ImportSteps({ detail }: { detail: EnvironmentDetail }) {
+  const { environment } = detail;
   const { source, previewText, clearSource } = useImportSource(environment.id);
   const [text, setText] = useState('');
 
-  if (source)
-    return <ImportPreview environment={environment} source={source} onStartOver={clearSource} />;
+  if (source) return <ImportPreview detail={detail} source={source} onStartOver={clearSource} />;
   return (
     <EditorSheet
       title="Import .env"

@@ -9,7 +9,7 @@ import { deleteUnusedLogos } from '@/operations/projects/project-logos';
 import { FormSheet, QueryScreen } from '@/ui';
 
 import { ProjectFields } from './project-fields';
-import { useProjectForm, type ProjectValues } from './project-form';
+import { showDuplicateName, useProjectForm, type ProjectValues } from './project-form';
 
 function ProjectEditor({ project }: { project: Project }) {
   const context = useOperationContext();
@@ -22,7 +22,11 @@ function ProjectEditor({ project }: { project: Project }) {
   }
 
   return (
-    <FormSheet title="Edit project" form={form} onSave={saveProject}>
+    <FormSheet
+      title="Edit project"
+      form={form}
+      onSave={(values) => saveProject(values).catch((error) => showDuplicateName(form, error))}
+    >
       <ProjectFields form={form} />
     </FormSheet>
   );

@@ -119,3 +119,10 @@ test('keeps the input when the paywall is closed', async () => {
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Acme');
   expect(await listProjects(database)).toHaveLength(2);
 });
+
+test('says that the name is in use', async () => {
+  const { database } = await openNewProject();
+  await act(() => insertProject(database, { name: 'acme' }));
+  await pressButton('Save');
+  expect(await screen.findByText('“Acme” already exists. Choose another name.')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import { createProject } from '@/operations/projects/create-project';
 import { FormSheet, type SaveResult } from '@/ui';
 
 import { ProjectFields } from './project-fields';
-import { useProjectForm, type ProjectValues } from './project-form';
+import { showDuplicateName, useProjectForm, type ProjectValues } from './project-form';
 import { TemplatePicker } from './template-picker';
 
 export function NewProjectScreen({ initialTemplateId = '' }: { initialTemplateId?: string }) {
@@ -40,7 +40,11 @@ export function NewProjectScreen({ initialTemplateId = '' }: { initialTemplateId
   }
 
   return (
-    <FormSheet title="New project" form={form} onSave={saveProject}>
+    <FormSheet
+      title="New project"
+      form={form}
+      onSave={(values) => saveProject(values).catch((error) => showDuplicateName(form, error))}
+    >
       <TemplatePicker value={template} onChange={changeTemplate} />
       <ProjectFields form={form} />
     </FormSheet>
