@@ -56,7 +56,7 @@ test('reviewing a bill', async ({ page }) => {
   await navigateTo(page, IMPORT_PATH);
   await chooseBillFile(
     page,
-    buildSheet('2026-10-14,-15', '2026-11-20,12.40', '2026-12-30,', '2026-12-31,1234567.80'),
+    buildSheet('2026-10-14,-15', '2026-12-30,', '2026-12-31,1234567.80', '2027-01-05,12.40'),
   );
   await chooseService(page, /Sentry/);
   await expect(page.getByText('Is this a plan’s payment?')).toBeVisible();

@@ -59,7 +59,11 @@ export function BillPreview(props: BillPreviewProps) {
       <BillSummary bill={bill} fileName={props.fileName} selectedRows={selectedRows} />
       <BlankRowsNotice rowNumbers={bill.blankRowNumbers} />
       <Section
-        footer={bill.assumedCurrency ? 'The file doesn’t name its currency. Check it.' : undefined}
+        footer={
+          bill.assumedCurrency
+            ? 'The file doesn’t say which currency it’s in, so check this one.'
+            : undefined
+        }
       >
         <ProjectServiceField
           value={projectServiceId}

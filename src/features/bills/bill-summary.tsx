@@ -11,7 +11,7 @@ import { Card, spacing, Text } from '@/ui';
 
 import { BillFormatLogo } from './bill-format-logo';
 
-const MAX_LARGE_TOTAL_LENGTH = 14;
+const MAX_LARGE_TOTAL_LENGTH = 12;
 
 interface BillSummaryProps {
   bill: Bill;
