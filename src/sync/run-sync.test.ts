@@ -4,11 +4,13 @@ import { inspect } from 'node:util';
 import { base64 } from '@scure/base';
 
 import { createEnvGroup, deleteEnvGroup } from '@/db/repositories/env-groups';
+import { listProjectServices } from '@/db/repositories/project-services';
 import { insertProject, listProjects } from '@/db/repositories/projects';
 import { countQueuedRecords } from '@/db/repositories/push-queue';
 import { createVariables, listVariables, updateVariables } from '@/db/repositories/variables';
 import { readCurrentValues } from '@/operations/credentials/read-credential-values';
 import { createCredential } from '@/operations/credentials/save-credential';
+import { createProject } from '@/operations/projects/create-project';
 
 import { createTestStack } from '../../test/create-test-stack';
 import {
@@ -196,4 +198,22 @@ describe('keys', () => {
 
     expect(await syncDevice(deviceA)).toMatchObject({ status: 'synced', areKeysShared: false });
   });
+});
+
+test("a second device lists a template's services in the same order", async () => {
+  const { deviceA, deviceB } = await createDevicePair();
+  await createProject(deviceA.database, { name: 'Acme', templateId: 'saas-starter' });
+
+  await syncInOrder(deviceA, deviceB);
+
+  const services = await listProjectServices(deviceB.database);
+  expect(services.map(({ catalogServiceId }) => catalogServiceId)).toEqual([
+    'nextjs',
+    'vercel',
+    'postgresql',
+    'clerk',
+    'stripe',
+    'resend',
+    'sentry',
+  ]);
 });

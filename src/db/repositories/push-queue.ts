@@ -53,8 +53,12 @@ export async function listQueuedRecords(
   return records;
 }
 
+/**
+ * Keeps the order of creation, which lists on other devices then share. The unary plus makes
+ * SQLite use the partial index instead of scanning the table in `rowid` order.
+ */
 function limitRows(type: RecordType, where: SQL | undefined, limit: number): SQL {
-  return sql`"id" in (select "id" from ${RECORD_TABLES[type]} where ${where} limit ${limit})`;
+  return sql`rowid in (select rowid from ${RECORD_TABLES[type]} where ${where} order by +rowid limit ${limit})`;
 }
 
 /** Clears the marker of these exact versions, so a row that was edited since stays queued. */
