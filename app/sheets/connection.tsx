@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ConnectionSheet } from '@/features/architecture-map/editors/connection-sheet';
+import { ConnectionEditorScreen } from '@/features/architecture-map/editors/connection-editor-screen';
 
 export default function ConnectionRoute() {
   const { connectionId = '' } = useLocalSearchParams<{ connectionId?: string }>();
-  return <ConnectionSheet connectionId={connectionId} />;
+  return <ConnectionEditorScreen connectionId={connectionId} />;
 }

@@ -1,13 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import {
-  InstanceSheet,
-  type InstanceSheetProps,
-} from '@/features/architecture-map/editors/instance-sheet';
+  InstanceEditorScreen,
+  type InstanceEditorParams,
+} from '@/features/architecture-map/editors/instance-editor-screen';
 
 export default function InstanceRoute() {
-  const { instanceId, projectId, environmentId } = useLocalSearchParams<InstanceSheetProps>();
+  const { instanceId, projectId, environmentId } = useLocalSearchParams<InstanceEditorParams>();
   return (
-    <InstanceSheet instanceId={instanceId} projectId={projectId} environmentId={environmentId} />
+    <InstanceEditorScreen
+      instanceId={instanceId}
+      projectId={projectId}
+      environmentId={environmentId}
+    />
   );
 }

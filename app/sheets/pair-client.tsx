@@ -1,1 +1,1 @@
-export { PairClientSheet as default } from '@/features/mcp-settings/pair-client-sheet';
+export { PairClientScreen as default } from '@/features/mcp-settings/pair-client-screen';

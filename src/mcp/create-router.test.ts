@@ -66,10 +66,18 @@ test('records when a client was last seen', async () => {
   expect(await listMcpClients(context.database)).toMatchObject([{ lastSeenAt: clock.now() }]);
 });
 
-test('answers a client’s 61st request in a minute with 429 and Retry-After', async () => {
+async function exhaustRateLimit() {
   for (let index = 0; index < 60; index += 1) expect((await sendPing()).status).toBe(200);
+}
+
+test('answers a client’s 61st request in a minute with 429 and Retry-After', async () => {
+  await exhaustRateLimit();
   context.dependencies.clock.advance(15_000);
   expect(await sendPing()).toMatchObject({ status: 429, headers: { 'retry-after': '45' } });
+});
+
+test('limits each client separately', async () => {
+  await exhaustRateLimit();
   expect((await sendPing({ token: await server.pairClient() })).status).toBe(200);
 });
 

@@ -1,4 +1,5 @@
 import type { AppDependencies } from '@/platform/app-dependencies';
+import { createSerialQueue } from '@/platform/serial-queue';
 import type { TcpServer } from '@/platform/tcp/tcp-listener';
 import type { Unsubscribe } from '@/platform/unsubscribe';
 
@@ -40,7 +41,7 @@ export function createServerController(options: ServerControllerOptions): Server
   let hasPermission: boolean | null = null;
   let stopObserving: Unsubscribe | null = null;
   let reportedStatus: ServerStatus = { state: 'stopped' };
-  let lastUpdate = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   function reportStatus(status: ServerStatus): void {
     if (JSON.stringify(status) === JSON.stringify(reportedStatus)) return;
@@ -90,14 +91,14 @@ export function createServerController(options: ServerControllerOptions): Server
 
   /** Updates run one at a time, and each reads the conditions that hold when it starts. */
   function scheduleUpdate(): Promise<void> {
-    lastUpdate = lastUpdate
-      .then(reconcileServer)
-      .catch(async (): Promise<ServerStatus> => {
+    return enqueue(async () => {
+      try {
+        reportStatus(await reconcileServer());
+      } catch {
         await stopServer();
-        return { state: 'failed' };
-      })
-      .then(reportStatus);
-    return lastUpdate;
+        reportStatus({ state: 'failed' });
+      }
+    });
   }
 
   function observeConditions(): Unsubscribe {

@@ -23,7 +23,7 @@ export function StartupGate({ children }: PropsWithChildren) {
     else hideSplashScreen();
 
     if (phase.status === 'ready' && phase.wipeOutcome !== 'not-requested') {
-      // A new navigator opens the link that launched the app, whose record is now gone.
+      // A new navigator opens the link that launched the app, whose record is now deleted.
       router.dismissTo(HOME_ROUTE);
       if (phase.wipeOutcome === 'complete') showToast('This device was erased.');
       else

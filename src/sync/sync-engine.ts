@@ -24,7 +24,7 @@ export function createSyncEngine(context: SyncContext) {
   const store = createSyncStore();
   const scheduler = createRunScheduler(executeRun);
   let isStarted = false;
-  let shouldRetryStuckRecords = true;
+  let shouldRetryUnsyncedRecords = true;
   let connections: Unsubscribe[] | null = null;
 
   function isActive(): boolean {
@@ -62,8 +62,8 @@ export function createSyncEngine(context: SyncContext) {
   /** Rejects only when the device's own keychain or database fails. */
   async function attemptSync(run: SyncRun) {
     await refreshKeychainState(store, dependencies);
-    if (shouldRetryStuckRecords) {
-      shouldRetryStuckRecords = false;
+    if (shouldRetryUnsyncedRecords) {
+      shouldRetryUnsyncedRecords = false;
       await commitUnlessAborted(run, async (transaction) => {
         await retryQuarantinedRecords(transaction);
         await requeueRejectedRecords(transaction);
@@ -123,7 +123,7 @@ export function createSyncEngine(context: SyncContext) {
     start,
     /** Also sends the records that the server refused earlier. */
     syncNow(): void {
-      shouldRetryStuckRecords = true;
+      shouldRetryUnsyncedRecords = true;
       requestSync();
     },
     setEnabled: (syncEnabled: boolean) =>

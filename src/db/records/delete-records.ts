@@ -17,7 +17,7 @@ import { writeLocalVersions } from './write-records';
 type IdsByType = Map<RecordType, string[]>;
 
 export interface DeletionSummary {
-  /** The records that go with the deleted one, by type. Types with none are absent. */
+  /** The records that the deletion cascades to, by type. Types with none are absent. */
   deletedCounts: Partial<Record<RecordType, number>>;
   /** The records that stay and lose their link, such as a deleted project's credentials. */
   unlinkedCounts: Partial<Record<RecordType, number>>;

@@ -61,7 +61,7 @@ describe('payments', () => {
     );
   });
 
-  test("gives a deleted payment's ID a version that beats the tombstone", async () => {
+  test("gives a deleted payment's ID a version newer than its tombstone", async () => {
     const { database, payment } = await createPaidPlan();
     await deletePayment(database, payment.id);
 

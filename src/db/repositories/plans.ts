@@ -33,7 +33,7 @@ export function createPlan(executor: SqlExecutor, input: WithOptionalId<PlanInpu
   return createRecord(executor, 'plan', input);
 }
 
-/** A plan that moves to another service takes its payments along. */
+/** Changing `projectServiceId` also changes it on the plan's payments. */
 export function updatePlan(
   executor: SqlExecutor,
   id: string,

@@ -6,7 +6,10 @@ const CORNER_RADIUS = 14;
 const ARROWHEAD_HALF_WIDTH = 4.5;
 
 /** SVG path data: `lines` is stroked and `heads` is filled. */
-export type ArrowPaths = { lines: string; heads: string };
+export interface ArrowPaths {
+  lines: string;
+  heads: string;
+}
 
 /** Joins all `arrows` into two paths, so that the canvas draws any number in two calls. */
 export function formatArrowPaths(arrows: readonly MapArrow[]): ArrowPaths {

@@ -1,5 +1,13 @@
-export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
 export type Rect = Point & Size;
 
 export function createCenteredRect(center: Point, { width, height }: Size): Rect {

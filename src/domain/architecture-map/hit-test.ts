@@ -2,9 +2,15 @@ import { getDistanceToRect, listSegmentRects, type Point, type Rect } from './ge
 import type { MapColumn, MapLayout } from './layout-map';
 import { COLUMN_HEADER_HEIGHT, COLUMN_PADDING, NODE_HEIGHT, NODE_WIDTH } from './map-metrics';
 
-export type MapTarget = { kind: 'instance' | 'connection' | 'emptyColumn'; id: string };
+export interface MapTarget {
+  kind: 'instance' | 'connection' | 'emptyColumn';
+  id: string;
+}
 
-type Candidate = { target: MapTarget; rects: Rect[] };
+interface Candidate {
+  target: MapTarget;
+  rects: Rect[];
+}
 
 /**
  * Returns the target closest to `point`, if it is within `tolerance` (both in map units).

@@ -14,12 +14,12 @@ import { isRowGap, type Cell, type GutterSegment, type Route } from './plan-rout
 
 type Grid = ColumnLayout & RowLayout;
 
-export type MapArrow = {
+export interface MapArrow {
   connection: MapConnection;
   /** A polyline of horizontal and vertical segments, from the source's edge to the target's. */
   points: Point[];
   labelRect: Rect | null;
-};
+}
 
 export function getNodeRect(grid: Grid, { columnIndex, rowIndex }: Cell): Rect {
   return {

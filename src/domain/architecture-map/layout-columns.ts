@@ -2,13 +2,17 @@ import { groupBy } from '../group-by';
 import { COLUMN_WIDTH, GUTTER_PADDING, MIN_LANE_WIDTH } from './map-metrics';
 import type { GutterSegment } from './plan-routes';
 
-export type ColumnLayout = {
+export interface ColumnLayout {
   columnXs: number[];
   segmentXs: Map<GutterSegment, number>;
   width: number;
-};
+}
 
-type Interval = { segment: GutterSegment; minLevel: number; maxLevel: number };
+interface Interval {
+  segment: GutterSegment;
+  minLevel: number;
+  maxLevel: number;
+}
 
 /** Computes every x coordinate. A gutter widens to hold its lanes, and a lane its labels. */
 export function layoutColumns(columnCount: number, segments: GutterSegment[]): ColumnLayout {

@@ -8,8 +8,17 @@ import { COLUMN_WIDTH } from './map-metrics';
 import { orderInstances } from './order-instances';
 import { planRoute, type Cell } from './plan-routes';
 
-export type MapColumn = { environment: MapEnvironment; rect: Rect; isEmpty: boolean };
-export type MapNode = { instance: MapInstance; rect: Rect };
+export interface MapColumn {
+  environment: MapEnvironment;
+  rect: Rect;
+  isEmpty: boolean;
+}
+
+export interface MapNode {
+  instance: MapInstance;
+  rect: Rect;
+}
+
 export type MapLayout = Size & { columns: MapColumn[]; nodes: MapNode[]; arrows: MapArrow[] };
 
 /**

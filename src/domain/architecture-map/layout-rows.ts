@@ -9,7 +9,11 @@ import {
 } from './map-metrics';
 import type { Track } from './plan-routes';
 
-export type RowLayout = { rowYs: number[]; trackYs: Map<Track, number>; height: number };
+export interface RowLayout {
+  rowYs: number[];
+  trackYs: Map<Track, number>;
+  height: number;
+}
 
 /** Computes every y coordinate. A row gap grows to hold the tracks that cross it. */
 export function layoutRows(rowCount: number, tracks: Track[]): RowLayout {

@@ -6,7 +6,11 @@ import { clamp, type Viewport } from './viewport';
 const MIN_SCALE = 0.5;
 const MAX_SCALE = 0.875;
 
-export type ThumbnailLayout = { layout: MapLayout; viewport: Viewport; height: number };
+export interface ThumbnailLayout {
+  layout: MapLayout;
+  viewport: Viewport;
+  height: number;
+}
 
 /** Lays out the top left of the map within `maxSize`, and omits what is out of view. */
 export function layoutThumbnail(

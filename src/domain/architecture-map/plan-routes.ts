@@ -1,37 +1,40 @@
 import type { MapConnection } from './architecture-map';
 import { MAX_GUTTER_LABEL_WIDTH, NODE_WIDTH } from './map-metrics';
 
-export type Cell = { columnIndex: number; rowIndex: number };
+export interface Cell {
+  columnIndex: number;
+  rowIndex: number;
+}
 
 /**
  * A horizontal segment. `level` is a row's index when the segment attaches to a node, and that
  * index plus 0.5 when it crosses columns in the gap below that row.
  */
-export type Track = {
+export interface Track {
   level: number;
   gutterIndex: number;
   /** The level at which the route continues. It orders the tracks that share a row. */
   nextLevel: number;
-};
+}
 
 /** A vertical segment in a gutter, between two tracks. */
-export type GutterSegment = {
+export interface GutterSegment {
   gutterIndex: number;
   start: Track;
   end: Track;
   labelWidth: number;
   /** True when the route returns to the column that it left. */
   isLoop: boolean;
-};
+}
 
 /** A route without gutter segments goes straight down to the next row. */
-export type Route = {
+export interface Route {
   connection: MapConnection;
   from: Cell;
   to: Cell;
   gutterSegments: GutterSegment[];
   labelWidth: number;
-};
+}
 
 const LABEL_CHARACTER_WIDTH = 7.5;
 /** The label's own padding, and a margin for the capital letters of a short label. */

@@ -5,7 +5,10 @@ import type { Point, Rect, Size } from './geometry';
 export type Viewport = Point & { scale: number };
 
 /** The minimum and the maximum of each translation. */
-export type TranslationLimits = { x: [number, number]; y: [number, number] };
+export interface TranslationLimits {
+  x: [number, number];
+  y: [number, number];
+}
 
 const MIN_SCALE = 0.4;
 const MAX_SCALE = 3;

@@ -27,7 +27,7 @@ export const SERVICE_CATEGORY_LABELS: Record<ServiceCategory, string> = {
   other: 'Other',
 };
 
-export type CatalogService = {
+export interface CatalogService {
   /** A lower-case slug for a built-in service, a UUID for a custom one. Never changes. */
   id: string;
   name: string;
@@ -36,7 +36,7 @@ export type CatalogService = {
   isCustom: boolean;
   /** Other names that find this service in a search. Only built-in services have them. */
   aliases?: readonly string[];
-};
+}
 
 // TypeScript widens a JSON string to `string`; catalog.test.ts checks every category.
 const BUILT_IN_SERVICES: readonly CatalogService[] = catalogEntries.map((entry) => ({

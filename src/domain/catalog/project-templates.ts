@@ -4,14 +4,14 @@ export const PROJECT_TEMPLATE_IDS = ['saas-starter', 'e-commerce', 'quick-mvp'] 
 
 export type ProjectTemplateId = (typeof PROJECT_TEMPLATE_IDS)[number];
 
-export type ProjectTemplate = {
+export interface ProjectTemplate {
   id: ProjectTemplateId;
   name: string;
   description: string;
   /** The category that a project created from this template starts with. */
   projectCategory: string;
   serviceIds: readonly string[];
-};
+}
 
 export const PROJECT_TEMPLATES: readonly ProjectTemplate[] = [
   {

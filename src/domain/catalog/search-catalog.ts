@@ -11,7 +11,10 @@ const MAX_NEAR_MATCH_COUNT = 5;
 const CHARACTERS_PER_EDIT = 3;
 
 /** A service with its normalized name first, followed by its normalized aliases. */
-type IndexEntry = { service: CatalogService; terms: string[] };
+interface IndexEntry {
+  service: CatalogService;
+  terms: string[];
+}
 
 export type CatalogIndex = readonly IndexEntry[];
 

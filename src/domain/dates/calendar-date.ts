@@ -99,11 +99,6 @@ export function getLaterDate(first: string, second: string): string {
   return first > second ? first : second;
 }
 
-export function compareDates(first: string, second: string): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
-
 export function isInRange(date: string, range: DateRange): boolean {
   return date >= range.start && date <= range.end;
 }

@@ -1,11 +1,6 @@
 import type { DotenvEntry } from './dotenv-entry';
-import {
-  isPemHeader,
-  parseLiteralValue,
-  parsePemValue,
-  parseQuotedValue,
-  stripInlineComment,
-} from './parse-value';
+import { isPemHeader, parsePemValue } from './parse-pem-value';
+import { parseLiteralValue, parseQuotedValue, stripInlineComment } from './parse-value';
 
 export interface ParsedEntry extends DotenvEntry {
   /** Starts at 1. */

@@ -19,7 +19,7 @@ export function isNewerVersion(version: RecordVersion, other: RecordVersion | un
   return version.deviceId > other.deviceId;
 }
 
-/** An edit beats the version that it replaces, even when this device's clock is behind. */
+/** An edit is newer than the version that it replaces, even when this device's clock is behind. */
 export function getNextTimestamp(now: number, previousTimestamp: number | undefined): number {
   return previousTimestamp === undefined ? now : Math.max(now, previousTimestamp + 1);
 }

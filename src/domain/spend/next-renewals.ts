@@ -1,4 +1,4 @@
-import { compareDates } from '../dates/calendar-date';
+import { compareStrings } from '../compare-strings';
 import { createEstimate, indexPaidDates } from './estimates';
 import { findUnpaidOccurrence } from './occurrences';
 import type { Charge } from './spend-types';
@@ -12,5 +12,5 @@ export function listNextRenewals({ plans, payments, today }: SpendInput): Charge
       const date = findUnpaidOccurrence(plan, getPaidDates(plan), today);
       return date === null ? [] : [createEstimate(plan, date)];
     })
-    .sort((first, second) => compareDates(first.date, second.date));
+    .sort((first, second) => compareStrings(first.date, second.date));
 }

@@ -1,4 +1,4 @@
-import { compareDates } from '../dates/calendar-date';
+import { compareStrings } from '../compare-strings';
 import type { PriceChange } from '../records/plan';
 import type { PlanPrices } from './spend-types';
 
@@ -20,5 +20,5 @@ export function addPriceChange(
   return priceChanges
     .filter(({ effectiveDate }) => effectiveDate !== change.effectiveDate)
     .concat(change)
-    .sort((first, second) => compareDates(first.effectiveDate, second.effectiveDate));
+    .sort((first, second) => compareStrings(first.effectiveDate, second.effectiveDate));
 }

@@ -55,7 +55,7 @@ function isSecretKey(key: string): boolean {
   return hasSecretTerm && !SETTING_KEY_SUFFIX.test(key);
 }
 
-/** Errs toward true: a false positive costs one switch, a false negative stores plaintext. */
+/** Prefers true: a false positive costs one switch, a false negative stores plaintext. */
 export function isLikelySecret({ key, value }: DotenvEntry): boolean {
   if (PUBLIC_KEY_PREFIX.test(key)) return CERTAIN_SECRET_VALUE.test(value);
   if (BOOLEAN_VALUE.test(value)) return false;

@@ -7,10 +7,13 @@ import { useSyncSnapshot } from './sync-context';
 const CLOUD_KEYCHAIN = Platform.select({
   android: {
     name: 'Google Block Store',
-    reach:
+    description:
       'Restores your key when you reinstall or set up a new Android device. It doesn’t reach one that’s already in use.',
   },
-  default: { name: 'iCloud Keychain', reach: 'Carries your key to your other Apple devices.' },
+  default: {
+    name: 'iCloud Keychain',
+    description: 'Carries your key to your other Apple devices.',
+  },
 });
 
 export function KeySyncSection() {
@@ -28,7 +31,7 @@ export function KeySyncSection() {
         subtitle={
           isUnavailable
             ? 'Unavailable right now. Other devices can’t decrypt this one’s values until it’s back.'
-            : CLOUD_KEYCHAIN.reach
+            : CLOUD_KEYCHAIN.description
         }
       />
     </Section>

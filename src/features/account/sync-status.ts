@@ -17,7 +17,7 @@ export function describeSyncStatus(
   now: number,
 ): SyncStatus {
   const waitingText = `${formatCount(queuedCount, 'change')} waiting`;
-  const withQueue = (text: string) => (queuedCount > 0 ? `${waitingText}. ${text}` : text);
+  const prependQueuedCount = (text: string) => (queuedCount > 0 ? `${waitingText}. ${text}` : text);
 
   if (!isEnabled) {
     return {
@@ -38,7 +38,7 @@ export function describeSyncStatus(
   if (outcome?.status === 'sign-in-required') {
     return {
       title: 'Sign in again',
-      detail: withQueue('Your session has ended.'),
+      detail: prependQueuedCount('Your session has ended.'),
       icon: 'account',
       color: 'amber',
     };
@@ -46,7 +46,7 @@ export function describeSyncStatus(
   if (isRunning || outcome === null) {
     return {
       title: 'Syncing…',
-      detail: withQueue('You can keep using the app.'),
+      detail: prependQueuedCount('You can keep using the app.'),
       icon: 'sync',
       color: 'blue',
     };
@@ -54,7 +54,7 @@ export function describeSyncStatus(
   if (outcome.status === 'offline') {
     return {
       title: 'Offline',
-      detail: withQueue('Sync resumes once you’re online.'),
+      detail: prependQueuedCount('Sync resumes once you’re online.'),
       icon: 'wifiOff',
       color: 'gray',
     };
@@ -62,7 +62,7 @@ export function describeSyncStatus(
   if (outcome.status === 'failed') {
     return {
       title: 'Couldn’t sync',
-      detail: withQueue('Stacktally will try again shortly.'),
+      detail: prependQueuedCount('Stacktally will try again shortly.'),
       icon: 'warning',
       color: 'amber',
     };

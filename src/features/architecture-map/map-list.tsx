@@ -9,8 +9,18 @@ import { GroupedList, IconTile, Row, sizes, type ListSection } from '@/ui';
 import { listInstanceDetails } from './describe-map';
 import { InstanceLogo } from './instance-logo';
 
-type InstanceItem = { id: string; instance: MapInstance };
-type ConnectionItem = { id: string; fromName: string; toName: string; details: string[] };
+interface InstanceItem {
+  id: string;
+  instance: MapInstance;
+}
+
+interface ConnectionItem {
+  id: string;
+  fromName: string;
+  toName: string;
+  details: string[];
+}
+
 type MapItem = InstanceItem | ConnectionItem;
 
 function listSections({ columns, nodes, arrows }: MapLayout): ListSection<MapItem>[] {

@@ -6,7 +6,7 @@ import { useAnnouncement } from '@/ui/feedback/use-announcement';
 
 const HINT_HEIGHT = 44;
 
-/** The height at the bottom of the screen that the toolbar covers, with room for a one-line hint. */
+/** The height at the bottom of the screen that the toolbar covers, including a one-line hint. */
 export function useToolbarInset(): number {
   return useSafeAreaInsets().bottom + 2 * spacing.lg + sizes.touchTarget + HINT_HEIGHT;
 }

@@ -5,10 +5,9 @@ import { updateSettings } from '@/db/repositories/settings';
 import { createSeededDevice, openFile } from '../../../test/backup/backup-fixtures';
 import { readRecoveryCode, saveBackupFile } from '../../../test/backup/backup-screens';
 import { insertTestCredential } from '../../../test/create-test-stack';
-import { leaveAndResumeApp } from '../../../test/credential-fixtures';
 import { renderApp } from '../../../test/render-app';
 import { pressAlertButton } from '../../../test/system-controls';
-import { pressButton } from '../../../test/user-actions';
+import { leaveAndResumeApp, pressButton } from '../../../test/user-actions';
 
 async function openSheet({ lockCredentials = false } = {}) {
   const context = await createSeededDevice();

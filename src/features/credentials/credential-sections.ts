@@ -1,5 +1,5 @@
+import { compareStrings } from '@/domain/compare-strings';
 import { getExpiryStatus } from '@/domain/credentials/expiry';
-import { compareDates } from '@/domain/dates/calendar-date';
 import type { Credential } from '@/domain/records/credential';
 import type { ListSection } from '@/ui';
 
@@ -14,7 +14,9 @@ export function buildCredentialSections<Item extends Credential>(
     const isValid = getExpiryStatus(credential, today) === 'valid';
     (isValid ? otherItems : urgentItems).push(credential);
   }
-  urgentItems.sort((first, second) => compareDates(first.expiresAt ?? '', second.expiresAt ?? ''));
+  urgentItems.sort((first, second) =>
+    compareStrings(first.expiresAt ?? '', second.expiresAt ?? ''),
+  );
   return [
     { key: 'attention', title: 'Needs attention', items: urgentItems },
     { key: 'all', title: 'All credentials', items: otherItems },

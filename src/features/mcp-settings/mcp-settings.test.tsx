@@ -104,11 +104,15 @@ describe('Pair client', () => {
     );
   });
 
-  test('counts down, expires, and issues a new token', async () => {
-    const { dependencies, pairingToken } = await renderPairing();
+  test('counts down', async () => {
+    const { dependencies } = await renderPairing();
     await advanceTime(dependencies, 55_000);
     expect(screen.getByText(/expires in 4:05/)).toBeOnTheScreen();
-    await advanceTime(dependencies, 245_000);
+  });
+
+  test('issues a new token after the first expires', async () => {
+    const { dependencies, pairingToken } = await renderPairing();
+    await advanceTime(dependencies, 300_000);
     await pressButton('New token');
     expect(await readPairingToken()).not.toBe(pairingToken);
   });

@@ -6,21 +6,11 @@ import { formatTotals } from '@/domain/money/format-money';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import type { ProjectSummary } from '@/operations/projects/load-project-summaries';
 import { useDependencies } from '@/platform/dependencies-context';
-import {
-  Card,
-  PressableScale,
-  radii,
-  sizes,
-  SkeletonBlock,
-  spacing,
-  Text,
-  useIsLargeText,
-} from '@/ui';
+import { Card, PressableScale, sizes, spacing, Text, useIsLargeText } from '@/ui';
 
 import { ProjectAvatar } from './project-avatar';
 
 const MAX_LOGO_COUNT = 5;
-const SKELETON_NAME_WIDTHS = ['45%', '60%', '35%'] as const;
 
 export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   const { project, services, monthlyTotals } = summary;
@@ -75,22 +65,6 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   );
 }
 
-export function ProjectCardsSkeleton() {
-  return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-      {SKELETON_NAME_WIDTHS.map((width) => (
-        <Card key={width} isPadded>
-          <View style={styles.line}>
-            <SkeletonBlock width={sizes.cardLogo} height={sizes.cardLogo} />
-            <SkeletonBlock width={width} height={spacing.lg} />
-          </View>
-          <SkeletonBlock width="40%" height={sizes.smallLogo} radius={radii.pill} />
-        </Card>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   stackedLine: { gap: spacing.sm },
@@ -105,5 +79,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   logos: { flexDirection: 'row', gap: spacing.xs },
-  skeleton: { gap: spacing.md },
 });

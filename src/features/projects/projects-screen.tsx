@@ -8,7 +8,8 @@ import { loadProjectSummaries } from '@/operations/projects/load-project-summari
 import { ListScreen, QueryView, SearchField } from '@/ui';
 
 import { NoProjectsState } from './no-projects-state';
-import { ProjectCard, ProjectCardsSkeleton } from './project-card';
+import { ProjectCard } from './project-card';
+import { ProjectCardsSkeleton } from './project-cards-skeleton';
 
 export function ProjectsScreen() {
   const router = useRouter();

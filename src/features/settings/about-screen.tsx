@@ -2,7 +2,7 @@ import logoCredits from '@/features/catalog/logo-credits.generated.json';
 import { useDependencies } from '@/platform/dependencies-context';
 import { ListScreen, Row, showErrorToast } from '@/ui';
 
-import { APP_VERSION } from './app-version';
+import { APP_VERSION } from '@/platform/app-version';
 import { BrandHeader } from './brand-header';
 import libraryCredits from './library-credits.generated.json';
 

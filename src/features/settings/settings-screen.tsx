@@ -8,7 +8,7 @@ import { McpSettingsSection } from '@/features/mcp-settings/mcp-settings-section
 import { RemindersSettingsRow } from '@/features/reminders/reminders-settings-row';
 import { QueryView, Row, Screen, Section } from '@/ui';
 
-import { APP_VERSION } from './app-version';
+import { APP_VERSION } from '@/platform/app-version';
 
 export function SettingsScreen() {
   const settings = useSettings();

@@ -1,10 +1,11 @@
 import { ProtocolError, ProtocolErrorCode, Server } from '@modelcontextprotocol/server';
 
 import type { OperationContext } from '@/operations/operation-context';
+import { APP_VERSION } from '@/platform/app-version';
 
 import { MCP_TOOLS } from '../tools/mcp-tools';
 
-const SERVER_INFO = { name: 'stacktally', title: 'Stacktally', version: '1.0.0' };
+const SERVER_INFO = { name: 'stacktally', title: 'Stacktally', version: APP_VERSION };
 const INSTRUCTIONS = [
   'Stacktally is the notebook on the user’s phone that records each software project’s services, environment variables, credentials and costs.',
   'Refer to projects, services and environments by name. list_projects and get_project show what exists.',

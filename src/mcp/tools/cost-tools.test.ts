@@ -81,14 +81,25 @@ test('a payment replaces the estimate of the service’s only plan', async () =>
   });
 });
 
-test('a payment must name one of several plans', async () => {
-  const { callTool, database } = await createToolContext();
-  await callTool('log_cost', PLAN);
-  await callTool('log_cost', { ...PLAN, plan: 'Analytics' });
-  await expect(callTool('log_cost', PAYMENT)).rejects.toThrow(/isError.*"Pro".*"Analytics"/);
-  await callTool('log_cost', { ...PAYMENT, plan: 'analytics' });
-  const [, plan] = await listPlans(database);
-  expect(await listPayments(database)).toMatchObject([{ planId: plan?.id }]);
+describe('with several plans', () => {
+  async function createTwoPlans() {
+    const context = await createToolContext();
+    await context.callTool('log_cost', PLAN);
+    await context.callTool('log_cost', { ...PLAN, plan: 'Analytics' });
+    return context;
+  }
+
+  test('a payment that names no plan is refused with their names', async () => {
+    const { callTool } = await createTwoPlans();
+    await expect(callTool('log_cost', PAYMENT)).rejects.toThrow(/isError.*"Pro".*"Analytics"/);
+  });
+
+  test('a payment is linked to the plan that it names', async () => {
+    const { callTool, database } = await createTwoPlans();
+    await callTool('log_cost', { ...PAYMENT, plan: 'analytics' });
+    const [, plan] = await listPlans(database);
+    expect(await listPayments(database)).toMatchObject([{ planId: plan?.id }]);
+  });
 });
 
 test('a payment in another currency than its plan says what to do', async () => {

@@ -1,5 +1,4 @@
 import { listCustomServices } from '@/db/repositories/custom-services';
-import { createPlan } from '@/db/repositories/plans';
 import { listProjectServices } from '@/db/repositories/project-services';
 import {
   findProject,
@@ -10,14 +9,7 @@ import {
 import { createVariable } from '@/db/repositories/variables';
 
 import { createToolContext } from '../../../test/mcp/create-tool-context';
-
-const PLAN = {
-  name: 'Pro',
-  amountMinor: 2000,
-  currency: 'USD',
-  period: 'month',
-  startDate: '2026-11-12',
-} as const;
+import { seedPlan } from '../../../test/seed-costs';
 
 test('create_project applies a template and adds the first environments', async () => {
   const { callTool } = await createToolContext();
@@ -57,12 +49,17 @@ test('update_project rejects a misspelled field', async () => {
   });
 });
 
-test('a name that two projects share needs an ID', async () => {
-  const { callTool, database, projectId } = await createToolContext();
+test('refuses a name that two projects share', async () => {
+  const { callTool, database } = await createToolContext();
   await insertProject(database, { name: 'Acme' });
   await expect(callTool('get_project', { project: 'Acme' })).rejects.toThrow(
     'Pass one of their IDs',
   );
+});
+
+test('finds a project by its ID when its name is shared', async () => {
+  const { callTool, database, projectId } = await createToolContext();
+  await insertProject(database, { name: 'Acme' });
   expect(await callTool('get_project', { project: projectId })).toMatchObject({
     project: { id: projectId },
   });
@@ -70,7 +67,7 @@ test('a name that two projects share needs an ID', async () => {
 
 test('list_projects gives each project’s services and monthly spend', async () => {
   const { callTool, database, projectServiceId } = await createToolContext();
-  await createPlan(database, { ...PLAN, projectServiceId });
+  await seedPlan(database, projectServiceId);
   expect(await callTool('list_projects')).toMatchObject({
     projects: [
       { name: 'Acme', services: ['Vercel'], monthlySpend: [{ amount: '20.00', currency: 'USD' }] },
@@ -81,7 +78,7 @@ test('list_projects gives each project’s services and monthly spend', async ()
 test('get_project gives a plan’s current price', async () => {
   const { callTool, database, projectServiceId } = await createToolContext();
   const priceChanges = [{ effectiveDate: '2027-01-01', amountMinor: 2500 }];
-  await createPlan(database, { ...PLAN, projectServiceId, priceChanges });
+  await seedPlan(database, projectServiceId, { priceChanges });
   expect(await callTool('get_project', { project: 'Acme' })).toMatchObject({
     services: [{ name: 'Vercel', plans: [{ name: 'Pro', amount: '25.00' }] }],
   });

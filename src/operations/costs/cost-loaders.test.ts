@@ -86,7 +86,7 @@ describe('loadCostOverview', () => {
     expect(overview.totalsByCurrency).toEqual({ USD: 700 });
   });
 
-  test('ignores a filter whose project and currency are gone', async () => {
+  test('ignores a filter whose project and currency no longer exist', async () => {
     const { database, acme, blog } = await createTwoProjects();
     await seedPlan(database, acme.projectServiceId);
     await seedPlan(database, blog.projectServiceId, { currency: 'EUR' });

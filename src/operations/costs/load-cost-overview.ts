@@ -14,7 +14,7 @@ export interface CostFilter {
 }
 
 export interface CostOverview extends LoadedSpend {
-  /** The filter that the figures reflect: a project or currency that is gone has become null. */
+  /** The filter that the figures reflect: a project or currency that no longer exists is null. */
   filter: CostFilter;
   projects: Project[];
   /** The most recently used first. Empty when there are no plans and no payments. */

@@ -1,7 +1,7 @@
 import { summarizeDeletion } from '@/db/records/delete-records';
 import type { SqlExecutor } from '@/db/sql-executor';
-import { formatCount, joinWithAnd } from '@/domain/format-count';
-import { RECORD_LABELS, type RecordType } from '@/domain/records/record-types';
+import { formatRecordCounts } from '@/domain/records/format-record-counts';
+import type { RecordType } from '@/domain/records/record-types';
 
 /** Groups and connections are omitted, since their variables and instances imply them. */
 const NAMED_TYPES: RecordType[] = [
@@ -14,23 +14,15 @@ const NAMED_TYPES: RecordType[] = [
   'credential',
 ];
 
-function formatCounts(counts: Partial<Record<RecordType, number>>): string {
-  return joinWithAnd(
-    NAMED_TYPES.flatMap((type) =>
-      counts[type] ? formatCount(counts[type], RECORD_LABELS[type]) : [],
-    ),
-  );
-}
-
-/** Tells the user what a deletion takes with it, and what it only unlinks. */
+/** Tells the user which records a deletion cascades to, and which it only unlinks. */
 export async function describeDeletion(
   executor: SqlExecutor,
   type: 'project' | 'projectService',
   id: string,
 ): Promise<string> {
   const { deletedCounts, unlinkedCounts } = await summarizeDeletion(executor, type, id);
-  const deleted = formatCounts(deletedCounts);
-  const unlinked = formatCounts(unlinkedCounts);
+  const deleted = formatRecordCounts(deletedCounts, NAMED_TYPES);
+  const unlinked = formatRecordCounts(unlinkedCounts, NAMED_TYPES);
   return [
     deleted && `This also deletes ${deleted}.`,
     unlinked && `${unlinked} will be kept and unlinked.`,

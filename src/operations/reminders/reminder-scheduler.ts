@@ -12,7 +12,7 @@ interface SchedulerObserver {
 
 /**
  * Keeps the system's pending notifications equal to `listReminders`: after each commit that can
- * change them, and on resume, when the time zone may differ and delivered reminders make room.
+ * change them, and on resume, when the time zone may differ and delivered reminders free their slots.
  */
 export function startReminderScheduler(
   { database, dependencies }: OperationContext,

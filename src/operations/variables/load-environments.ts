@@ -62,8 +62,8 @@ async function listEnvironmentContents(
   });
 }
 
-/** Null when the project is gone. */
-export async function findProjectEnvironments(executor: SqlExecutor, projectId: string) {
+/** Returns null when the project does not exist. */
+export async function loadProjectEnvironments(executor: SqlExecutor, projectId: string) {
   const project = await findProject(executor, projectId);
   return project && listEnvironmentContents(executor, { projectId });
 }

@@ -9,7 +9,7 @@ import { INVALID_EMAIL_MESSAGE } from '../account-errors';
 import { useSyncEngine, useSyncSnapshot } from '../sync-context';
 import { useAccountAction } from '../use-account-action';
 
-// The server decides which addresses exist; this catches a typing slip before a request is made.
+// The server decides which addresses exist; this catches a typo before a request is made.
 const emailFormSchema = z.object({
   email: z
     .string()

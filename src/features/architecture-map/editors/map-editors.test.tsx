@@ -56,15 +56,26 @@ describe('instance editor', () => {
     expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
   });
 
-  test('deletes an instance with its connections, after naming them', async () => {
-    const { database, getPathname } = await renderMap();
-
+  test('counts the connections of an instance before it is deleted', async () => {
+    await renderMap();
     await tapMap('api');
+
     await pressButton('Delete instance');
-    const alert = await pressAlertButton('Delete');
+
+    expect(await pressAlertButton('Cancel')).toEqual({
+      title: 'Delete api?',
+      message: 'This also deletes 1 connection.',
+    });
+  });
+
+  test('deletes an instance with its connections', async () => {
+    const { database, getPathname } = await renderMap();
+    await tapMap('api');
+
+    await pressButton('Delete instance');
+    await pressAlertButton('Delete');
     await waitForMap(getPathname);
 
-    expect(alert).toEqual({ title: 'Delete api?', message: 'This also deletes 1 connection.' });
     expect(await listConnections(database)).toEqual([]);
   });
 });

@@ -37,7 +37,7 @@ export function listCostSections(input: CostSectionsInput): ListSection<CostList
     rows: readonly Row[],
     toItem: (row: Row) => CostListItem,
   ): CostListItem[] {
-    // "Show all" takes a row's space, so it never stands in for a single row.
+    // "Show all" is a row itself, so it never replaces a single row.
     if (expandedKeys.includes(sectionKey) || rows.length <= COLLAPSED_ROW_COUNT + 1)
       return rows.map(toItem);
     return [

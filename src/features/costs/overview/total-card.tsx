@@ -51,8 +51,9 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
   const isLargeText = useIsLargeText();
   const total = report.totals.find(({ key }) => key === currency) ?? createEmptyGroup(currency);
   const otherTotals = report.totals.filter(({ key }) => key !== currency);
-  const format = (amountMinor: number, code = currency) => formatMoney(amountMinor, code, locale);
-  const totalText = format(total.totalMinor);
+  const formatAmount = (amountMinor: number, code = currency) =>
+    formatMoney(amountMinor, code, locale);
+  const totalText = formatAmount(total.totalMinor);
 
   return (
     <>
@@ -71,8 +72,11 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
             {totalText}
           </Text>
           <View style={styles.legend}>
-            <LegendItem color="accent" text={`${format(total.paidMinor)} paid`} />
-            <LegendItem color="accentMuted" text={`${format(total.estimatedMinor)} estimated`} />
+            <LegendItem color="accent" text={`${formatAmount(total.paidMinor)} paid`} />
+            <LegendItem
+              color="accentMuted"
+              text={`${formatAmount(total.estimatedMinor)} estimated`}
+            />
           </View>
         </View>
         {report.currency === null ? (
@@ -104,8 +108,8 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
             <Row
               key={key}
               title={`Total in ${key}`}
-              subtitle={`${format(paidMinor, key)} paid · ${format(estimatedMinor, key)} estimated`}
-              value={format(totalMinor, key)}
+              subtitle={`${formatAmount(paidMinor, key)} paid · ${formatAmount(estimatedMinor, key)} estimated`}
+              value={formatAmount(totalMinor, key)}
               onPress={() => onChange({ chartCurrency: key })}
             />
           ))}

@@ -16,7 +16,7 @@ interface PreviousValueRowProps {
 export function PreviousValueRow({ credentialId, version }: PreviousValueRowProps) {
   const context = useOperationContext();
   const confirm = useConfirm();
-  const { state, retry, toggleReveal, copy } = useSecretValue(version);
+  const { state, retry, toggleReveal, copyValue } = useSecretValue(version);
 
   async function restoreVersion(): Promise<void> {
     const isConfirmed = await confirm({
@@ -47,7 +47,7 @@ export function PreviousValueRow({ credentialId, version }: PreviousValueRowProp
       state.status === 'revealed'
         ? { label: 'Hide', icon: 'eyeOff', onSelect: toggleReveal }
         : { label: 'Reveal', icon: 'eye', onSelect: toggleReveal },
-      { label: 'Copy', icon: 'copy', onSelect: copy },
+      { label: 'Copy', icon: 'copy', onSelect: copyValue },
       {
         label: 'Restore',
         icon: 'restore',

@@ -37,7 +37,7 @@ export function useSecretValue(version: CredentialVersion) {
   const [attemptCount, setAttemptCount] = useState(0);
 
   const retry = useCallback(() => setAttemptCount((count) => count + 1), []);
-  const mask = useCallback(() => {
+  const maskValue = useCallback(() => {
     setIsRevealRequested(false);
     setState((previous) => (previous.status === 'revealed' ? MASKED : previous));
   }, []);
@@ -61,8 +61,11 @@ export function useSecretValue(version: CredentialVersion) {
   }, [dependencies, version, isRevealRequested, attemptCount]);
 
   useEffect(() => keyStore.subscribe(retry), [keyStore, retry]);
-  useEffect(() => appState.subscribe((status) => status !== 'active' && mask()), [appState, mask]);
-  useFocusEffect(useCallback(() => mask, [mask]));
+  useEffect(
+    () => appState.subscribe((status) => status !== 'active' && maskValue()),
+    [appState, maskValue],
+  );
+  useFocusEffect(useCallback(() => maskValue, [maskValue]));
 
   async function copyPlaintext(): Promise<void> {
     await copySecret(await requirePlaintext(dependencies, version));
@@ -71,7 +74,7 @@ export function useSecretValue(version: CredentialVersion) {
   return {
     state,
     retry,
-    toggleReveal: () => (state.status === 'revealed' ? mask() : setIsRevealRequested(true)),
-    copy: () => void copyPlaintext().catch(showErrorToast),
+    toggleReveal: () => (state.status === 'revealed' ? maskValue() : setIsRevealRequested(true)),
+    copyValue: () => void copyPlaintext().catch(showErrorToast),
   };
 }

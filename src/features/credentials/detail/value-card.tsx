@@ -8,7 +8,7 @@ import { CLIPBOARD_LIFETIME_SECONDS } from '../use-copy-secret';
 import { useSecretValue } from './use-secret-value';
 
 export function ValueCard({ version }: { version: CredentialVersion }) {
-  const { state, retry, toggleReveal, copy } = useSecretValue(version);
+  const { state, retry, toggleReveal, copyValue } = useSecretValue(version);
   const isLargeText = useIsLargeText();
 
   if (state.status === 'unreadable') {
@@ -56,7 +56,7 @@ export function ValueCard({ version }: { version: CredentialVersion }) {
           style={buttonStyle}
           onPress={toggleReveal}
         />
-        <Button label="Copy" icon="copy" style={buttonStyle} onPress={copy} />
+        <Button label="Copy" icon="copy" style={buttonStyle} onPress={copyValue} />
       </View>
     </Section>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useQuery } from '@/db/use-query';
 import {
-  findProjectEnvironments,
+  loadProjectEnvironments,
   type EnvironmentContents,
 } from '@/operations/variables/load-environments';
 import { EmptyState, MenuChip, QueryScreen, Screen, spacing, SystemIcon } from '@/ui';
@@ -17,7 +17,7 @@ export function CompareScreen({
   projectId: string;
   environmentId?: string;
 }) {
-  const query = useQuery(findProjectEnvironments, projectId);
+  const query = useQuery(loadProjectEnvironments, projectId);
   const [[leftId, rightId], setSelectedIds] = useState<(string | undefined)[]>([environmentId]);
 
   function renderEnvironments(environments: EnvironmentContents[]) {

@@ -85,13 +85,22 @@ test('moves a group up', async () => {
   expect(await listEnvGroups(database)).toMatchObject([{ name: 'payments' }, { name: 'general' }]);
 });
 
-test('deletes a group after naming its variables, and keeps their credentials', async () => {
-  const { database } = await renderEnvironment({ PORT: '3000', API_KEY: 'abc' });
+test('counts the variables of a group before it is deleted', async () => {
+  await renderEnvironment({ PORT: '3000', API_KEY: 'abc' });
 
   await selectMenuItem('Edit group general', 'Delete group');
-  const { message } = await pressAlertButton('Delete');
 
-  expect(message).toBe('This also deletes 2 variables. Credentials are kept.');
+  expect((await pressAlertButton('Cancel')).message).toBe(
+    'This also deletes 2 variables. Credentials are kept.',
+  );
+});
+
+test('keeps the credentials of a deleted group', async () => {
+  const { database } = await renderEnvironment({ API_KEY: 'abc' });
+
+  await selectMenuItem('Edit group general', 'Delete group');
+  await pressAlertButton('Delete');
+
   expect(await screen.findByText('No variables yet')).toBeOnTheScreen();
   expect(await listCredentials(database)).toHaveLength(1);
 });

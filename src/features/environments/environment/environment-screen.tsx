@@ -32,7 +32,7 @@ import { useEnvironmentActions } from './use-environment-actions';
 
 const MIN_SEARCHABLE_VARIABLE_COUNT = 8;
 
-/** A variable, or the row that stands in an empty group. */
+/** A variable, or the placeholder row of an empty group. */
 type ListItem = Variable | { id: string; isEmptyGroup: true };
 
 interface EnvironmentScreenProps {

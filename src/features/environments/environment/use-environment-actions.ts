@@ -10,8 +10,8 @@ import {
   reorderEnvGroups,
 } from '@/db/repositories/env-groups';
 import { deleteEnvironment, renameEnvironment } from '@/db/repositories/environments';
-import { formatCount, joinWithAnd } from '@/domain/format-count';
 import type { EnvGroup } from '@/domain/records/env-group';
+import { formatRecordCounts } from '@/domain/records/format-record-counts';
 import type { EnvironmentDetail } from '@/operations/variables/load-environments';
 import { showErrorToast, useCloseScreen, useConfirm, type MenuItem } from '@/ui';
 
@@ -34,16 +34,10 @@ export function useEnvironmentActions({ environment, hasSiblings }: EnvironmentD
     { id, name }: { id: string; name: string },
   ) {
     const { deletedCounts } = await summarizeDeletion(database, type, id);
-    const contents = DELETED_TYPES.flatMap((deletedType) => {
-      const count = deletedCounts[deletedType];
-      return count ? formatCount(count, deletedType) : [];
-    });
+    const contents = formatRecordCounts(deletedCounts, DELETED_TYPES);
     return confirm({
       title: `Delete “${name}”?`,
-      message:
-        contents.length > 0
-          ? `This also deletes ${joinWithAnd(contents)}. Credentials are kept.`
-          : undefined,
+      message: contents ? `This also deletes ${contents}. Credentials are kept.` : undefined,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

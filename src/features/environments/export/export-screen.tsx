@@ -1,23 +1,22 @@
 import { useState } from 'react';
 
 import { useQuery } from '@/db/use-query';
-import { dotenvTargetSchema, type DotenvTarget } from '@/domain/dotenv/dotenv-target';
+import { dotenvTargetSchema } from '@/domain/dotenv/dotenv-target';
 import { formatCount } from '@/domain/format-count';
-import { formatKeyList } from '@/domain/variables/format-key-list';
 import {
-  findProjectEnvironments,
+  loadProjectEnvironments,
   type EnvironmentContents,
 } from '@/operations/variables/load-environments';
-import { Banner, Button, EmptyState, QueryScreen, Row, Section, SelectRow, Sheet } from '@/ui';
+import { Button, EmptyState, QueryScreen, Row, Section, SelectRow, Sheet } from '@/ui';
 
 import { getEnvironmentAppearance, getEnvironmentTitle } from '../environment-appearance';
 import { ExportProblems } from './export-problems';
 import { FilePreview } from './file-preview';
 import { TARGET_LABELS } from './target-labels';
+import { TargetQuestion } from './target-question';
 import { useExport } from './use-export';
 
 const TITLE = 'Export .env';
-const TARGETS = dotenvTargetSchema.options;
 
 interface ExportScreenProps {
   projectId: string;
@@ -25,7 +24,7 @@ interface ExportScreenProps {
 }
 
 export function ExportScreen(props: ExportScreenProps) {
-  const query = useQuery(findProjectEnvironments, props.projectId);
+  const query = useQuery(loadProjectEnvironments, props.projectId);
   return (
     <QueryScreen query={query} recordName="project" isSheet>
       {(environments) => <ExportSheet {...props} environments={environments} />}
@@ -92,7 +91,10 @@ function ExportSheet(props: ExportScreenProps & { environments: EnvironmentConte
         <Section footer="Applies to values with quotes, backslashes, $ or line breaks.">
           <SelectRow
             label="Read by"
-            options={TARGETS.map((value) => ({ value, label: TARGET_LABELS[value].title }))}
+            options={dotenvTargetSchema.options.map((value) => ({
+              value,
+              label: TARGET_LABELS[value].title,
+            }))}
             value={target}
             onChange={setTarget}
           />
@@ -108,34 +110,4 @@ function describeContents(variables: EnvironmentContents['variables']): string {
   const encryptedCount = variables.filter(({ credentialId }) => credentialId !== null).length;
   const total = formatCount(variables.length, 'variable');
   return encryptedCount === 0 ? total : `${total} · ${encryptedCount} encrypted`;
-}
-
-interface TargetQuestionProps {
-  dependentKeys: readonly string[];
-  value: DotenvTarget | null;
-  onChange: (target: DotenvTarget) => void;
-}
-
-function TargetQuestion({ dependentKeys, value, onChange }: TargetQuestionProps) {
-  return (
-    <>
-      <Banner
-        tone="neutral"
-        icon="info"
-        title="What will read this file?"
-        message={`Tools disagree about escapes, so the answer changes how these are written: ${formatKeyList(dependentKeys)}.`}
-      />
-      <Section footer="Your choice is remembered for this project.">
-        {TARGETS.map((target) => (
-          <Row
-            key={target}
-            {...TARGET_LABELS[target]}
-            selectionRole="radio"
-            isSelected={target === value}
-            onPress={() => onChange(target)}
-          />
-        ))}
-      </Section>
-    </>
-  );
 }

@@ -61,7 +61,7 @@ function PairingAttempt({ onRestart }: { onRestart: () => void }) {
   }
 }
 
-export function PairClientSheet() {
+export function PairClientScreen() {
   const status = useServerStatus();
   // The first attempt waits for the server, and its token then outlasts a restart of the server.
   const [attemptNumber, setAttemptNumber] = useState(0);

@@ -8,11 +8,18 @@ import type { Instance } from '@/domain/records/instance';
 import { loadProjectMap, type ProjectMap } from './load-project-map';
 
 /** `instance` is null for a new instance. */
-export type InstanceEditorData = { map: ProjectMap; instance: Instance | null };
-export type ConnectionEditorData = { map: ProjectMap; connection: Connection };
+export interface InstanceEditorData {
+  map: ProjectMap;
+  instance: Instance | null;
+}
+
+export interface ConnectionEditorData {
+  map: ProjectMap;
+  connection: Connection;
+}
 
 /** Loads the instance `instanceId` with its map, or only the map of `projectId` without it. */
-export async function loadInstanceEditor(
+export async function loadInstanceEditorData(
   executor: SqlExecutor,
   { instanceId, projectId = '' }: { instanceId?: string; projectId?: string },
 ): Promise<InstanceEditorData | null> {
@@ -26,12 +33,12 @@ export async function loadInstanceEditor(
   return map && { map, instance };
 }
 
-export async function loadConnectionEditor(
+export async function loadConnectionEditorData(
   executor: SqlExecutor,
   connectionId: string,
 ): Promise<ConnectionEditorData | null> {
   const connection = await findConnection(executor, connectionId);
   if (!connection) return null;
-  const source = await loadInstanceEditor(executor, { instanceId: connection.fromInstanceId });
+  const source = await loadInstanceEditorData(executor, { instanceId: connection.fromInstanceId });
   return source && { map: source.map, connection };
 }

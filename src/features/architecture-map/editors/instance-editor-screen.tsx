@@ -8,29 +8,33 @@ import { formatCount } from '@/domain/format-count';
 import { instanceSchema, type Instance, type InstanceInput } from '@/domain/records/instance';
 import { ProjectServiceField } from '@/features/services/project-service-field';
 import {
-  loadInstanceEditor,
+  loadInstanceEditorData,
   type InstanceEditorData,
-} from '@/operations/architecture-map/load-map-editors';
+} from '@/operations/architecture-map/load-editor-data';
 import type { ProjectMap } from '@/operations/architecture-map/load-project-map';
 import { DeleteRow, FormSheet, QueryScreen, Section, SelectRow, TextField } from '@/ui';
 
 /** `instanceId` edits an instance. `projectId` adds one, by default to `environmentId`. */
-export type InstanceSheetProps = {
+export type InstanceEditorParams = {
   instanceId?: string;
   projectId?: string;
   environmentId?: string;
 };
 
-export function InstanceSheet({ instanceId, projectId, environmentId }: InstanceSheetProps) {
-  const query = useQuery(loadInstanceEditor, { instanceId, projectId });
+export function InstanceEditorScreen({
+  instanceId,
+  projectId,
+  environmentId,
+}: InstanceEditorParams) {
+  const query = useQuery(loadInstanceEditorData, { instanceId, projectId });
   return (
     <QueryScreen isSheet query={query} recordName={instanceId ? 'instance' : 'project'}>
-      {(data) => <InstanceForm {...data} environmentId={environmentId} />}
+      {(data) => <InstanceEditor {...data} environmentId={environmentId} />}
     </QueryScreen>
   );
 }
 
-function InstanceForm({
+function InstanceEditor({
   map,
   instance,
   environmentId,

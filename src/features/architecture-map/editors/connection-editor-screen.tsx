@@ -8,23 +8,23 @@ import { useQuery } from '@/db/use-query';
 import type { ArchitectureMap } from '@/domain/architecture-map/architecture-map';
 import { connectionSchema, type ConnectionInput } from '@/domain/records/connection';
 import {
-  loadConnectionEditor,
+  loadConnectionEditorData,
   type ConnectionEditorData,
-} from '@/operations/architecture-map/load-map-editors';
+} from '@/operations/architecture-map/load-editor-data';
 import { DeleteRow, FormSheet, PickerRow, QueryScreen, Row, Section, sizes, TextField } from '@/ui';
 
 import { InstanceLogo } from '../instance-logo';
 
-export function ConnectionSheet({ connectionId }: { connectionId: string }) {
-  const query = useQuery(loadConnectionEditor, connectionId);
+export function ConnectionEditorScreen({ connectionId }: { connectionId: string }) {
+  const query = useQuery(loadConnectionEditorData, connectionId);
   return (
     <QueryScreen isSheet query={query} recordName="connection">
-      {(data) => <ConnectionForm {...data} />}
+      {(data) => <ConnectionEditor {...data} />}
     </QueryScreen>
   );
 }
 
-function ConnectionForm({ map, connection }: ConnectionEditorData) {
+function ConnectionEditor({ map, connection }: ConnectionEditorData) {
   const database = useDatabase();
   const form = useForm({
     resolver: zodResolver(connectionSchema),
