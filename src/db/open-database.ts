@@ -23,10 +23,12 @@ export class DatabaseOpenError extends Error {
 }
 
 // Deleted content is overwritten with zeros, and no write-ahead log keeps a copy of it.
+// The page cache may grow to 16 MB; the default 2 MB rereads the file in each large query.
 const CONNECTION_PRAGMAS = `
   pragma secure_delete = on;
   pragma journal_mode = delete;
   pragma temp_store = memory;
+  pragma cache_size = -16000;
 `;
 
 /** Opens and migrates the database, or rejects with a `DatabaseOpenError`. */

@@ -97,7 +97,7 @@ export const variables = sqliteTable(
     value: text().notNull(),
     credentialId: text(),
   },
-  (table) => createIndexes('variables', table.envGroupId),
+  (table) => createIndexes('variables', table.envGroupId, table.credentialId),
 );
 
 export const instances = sqliteTable(
@@ -183,7 +183,10 @@ export const payments = sqliteTable(
     kind: text().notNull(),
     note: text().notNull(),
   },
-  (table) => createIndexes('payments', table.projectServiceId, table.planId, table.paidOn),
+  (table) => [
+    ...createIndexes('payments', table.projectServiceId, table.planId, table.paidOn),
+    index('payments_currency_updatedAt').on(table.currency, table.updatedAt),
+  ],
 );
 
 /** At most one row, with `id` 1. No row means the defaults. */

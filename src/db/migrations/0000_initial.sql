@@ -132,6 +132,7 @@ CREATE INDEX `payments_pending` ON `payments` (id) WHERE isPending = 1;--> state
 CREATE INDEX `payments_projectServiceId` ON `payments` (`projectServiceId`);--> statement-breakpoint
 CREATE INDEX `payments_planId` ON `payments` (`planId`);--> statement-breakpoint
 CREATE INDEX `payments_paidOn` ON `payments` (`paidOn`);--> statement-breakpoint
+CREATE INDEX `payments_currency_updatedAt` ON `payments` (`currency`,`updatedAt`);--> statement-breakpoint
 CREATE TABLE `pendingLogos` (
 	`logoUri` text PRIMARY KEY NOT NULL
 );
@@ -231,4 +232,5 @@ CREATE TABLE `variables` (
 );
 --> statement-breakpoint
 CREATE INDEX `variables_pending` ON `variables` (id) WHERE isPending = 1;--> statement-breakpoint
-CREATE INDEX `variables_envGroupId` ON `variables` (`envGroupId`);
+CREATE INDEX `variables_envGroupId` ON `variables` (`envGroupId`);--> statement-breakpoint
+CREATE INDEX `variables_credentialId` ON `variables` (`credentialId`);

@@ -32,7 +32,7 @@ export function listSpendPayments(
   );
   return listRecords(executor, 'payment', {
     where: and(
-      // Without the subquery, SQLite searches by service and visits every payment ever logged.
+      // The subquery makes SQLite read the rows in file order, not in the order of their dates.
       sql`rowid in (select rowid from ${payments} where ${or(isDatedIn(range), ...replacementConditions)})`,
       matchProjectService(payments.projectServiceId, filter),
     ),
@@ -41,14 +41,18 @@ export function listSpendPayments(
 
 /** Lists the currencies of all plans and payments, the most recently saved first. */
 export function listUsedCurrencies(executor: SqlExecutor): Promise<string[]> {
+  // The index on currency and updatedAt finds each currency's latest payment without the others.
   return queryJsonArray(
     executor,
     sql`select json_group_array(currency order by usedAt desc, currency) from (
       select currency, max(updatedAt) as usedAt from (
         select currency, updatedAt from ${plans} where ${isVisible('plan')}
         union all
-        select currency, updatedAt from ${payments} where ${isVisible('payment')}
-      ) group by currency
+        select currency, (
+          select max(updatedAt) from ${payments}
+          where ${payments.currency} = stored.currency and ${isVisible('payment')}
+        ) from (select distinct currency from ${payments}) as stored
+      ) group by currency having usedAt is not null
     )`,
   );
 }

@@ -28,9 +28,12 @@ function buildVisibilityCondition(type: RecordType): string {
   return [`${quoteColumn(type, 'deletedAt')} is null`, ...parentConditions].join(' and ');
 }
 
-/** True when `column` holds the ID of a visible record of `parentType`. */
+/**
+ * True when `column` holds the ID of a visible record of `parentType`. Nearly every row passes, so
+ * the unary + keeps SQLite from choosing this column's index over that of the query's own filter.
+ */
 export function buildParentCondition(column: string, parentType: RecordType): string {
-  return `${column} in (select "id" from ${quoteTable(parentType)} where ${buildVisibilityCondition(parentType)})`;
+  return `+${column} in (select "id" from ${quoteTable(parentType)} where ${buildVisibilityCondition(parentType)})`;
 }
 
 /** The condition for a row that is live and has all its required parents. Every read needs it. */
@@ -77,9 +80,11 @@ export function listRecords<Type extends RecordType, Computed = unknown>(
 ): Promise<(SavedRecord<Type> & Computed)[]> {
   const record = sql.raw(buildJsonObject({ ...buildVisibleFields(type), ...computedFields }));
   const order = orderBy ? sql`${orderBy}, rowid` : sql`rowid`;
+  // Sorting in a subquery sorts rows, which is faster than sorting their JSON in the aggregate.
+  const rows = sql`select * ${buildVisibleSource(type, where)} order by ${order}`;
   return queryJsonArray(
     executor,
-    sql`select json_group_array(${record} order by ${order}) ${buildVisibleSource(type, where)}`,
+    sql`select json_group_array(${record}) from (${rows}) as ${RECORD_TABLES[type]}`,
   );
 }
 

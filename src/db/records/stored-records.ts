@@ -12,6 +12,9 @@ import { listDataColumns, RECORD_TABLES } from './record-tables';
 
 const VERSION_FIELDS = { id: '"id"', updatedAt: '"updatedAt"', deviceId: '"deviceId"' };
 
+/** Compaction rewrites the whole file, so only the deletion of a possible secret requests it. */
+const SECRET_BEARING_TYPES: ReadonlySet<RecordType> = new Set(['variable', 'credentialValue']);
+
 export function listStoredRecords<Type extends RecordType>(
   executor: SqlExecutor,
   type: Type,
@@ -48,7 +51,9 @@ export async function writeStoredRecords<Type extends RecordType>(
   { isPending }: { isPending: boolean },
 ): Promise<void> {
   if (records.length === 0) return;
-  if (await deletesLiveRow(executor, type, records)) executor.requestCompaction();
+  if (SECRET_BEARING_TYPES.has(type) && (await deletesLiveRow(executor, type, records))) {
+    executor.requestCompaction();
+  }
   const expressions = {
     id: "value ->> 'id'",
     updatedAt: "value ->> 'updatedAt'",
