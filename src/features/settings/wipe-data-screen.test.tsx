@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listProjects } from '@/db/repositories/projects';
 import { getSettings, updateSettings } from '@/db/repositories/settings';
+import { resetSyncState } from '@/db/repositories/sync-state';
 
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
@@ -46,4 +47,11 @@ test('reads Pro from the store again after the wipe', async () => {
 test('names the cloud copy while sync is on', async () => {
   await openWipeSheet({ syncEnabled: true });
   expect(await screen.findByText('Your cloud copy')).toBeOnTheScreen();
+});
+
+test('says that the cloud copy stays after sync was turned off', async () => {
+  const { database } = await openWipeSheet();
+  const account = { accountId: 'account-1', email: 'dev@example.com', generation: 1 };
+  await act(() => resetSyncState(database, account));
+  expect(await screen.findByText(/any cloud copy stays/)).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { useSettings } from '@/db/use-settings';
+import { useQuery } from '@/db/use-query';
 import { useRequestUnlock } from '@/features/lock/use-request-unlock';
+import { loadSyncSummary, type SyncSummary } from '@/sync/load-sync-summary';
 import { Banner, Button, InputRow, QueryScreen, Row, Section, Sheet, useSave } from '@/ui';
 
 import { useWipeDevice } from './use-wipe-device';
@@ -10,13 +11,15 @@ const CONFIRMATION_WORD = 'WIPE';
 
 export function WipeDataScreen() {
   return (
-    <QueryScreen query={useSettings()} recordName="setting" isSheet>
-      {({ syncEnabled }) => <WipeDataSheet includesCloudCopy={syncEnabled} />}
+    <QueryScreen query={useQuery(loadSyncSummary)} recordName="setting" isSheet>
+      {(syncSummary) => <WipeDataSheet syncSummary={syncSummary} />}
     </QueryScreen>
   );
 }
 
-function WipeDataSheet({ includesCloudCopy }: { includesCloudCopy: boolean }) {
+function WipeDataSheet({ syncSummary }: { syncSummary: SyncSummary }) {
+  const includesCloudCopy = syncSummary.isEnabled;
+  const keepsCloudCopy = !syncSummary.isEnabled && syncSummary.email !== null;
   const [confirmation, setConfirmation] = useState('');
   const { runSave, isSaving, errorMessage } = useSave();
   const requestUnlock = useRequestUnlock();
@@ -44,7 +47,14 @@ function WipeDataSheet({ includesCloudCopy }: { includesCloudCopy: boolean }) {
         title="This can’t be undone"
         message="Only a backup file can bring your data back. A Pro purchase stays with your store account."
       />
-      <Section title="What gets erased">
+      <Section
+        title="What gets erased"
+        footer={
+          keepsCloudCopy
+            ? 'Sync is off, so any cloud copy stays. To erase it too, turn sync on first.'
+            : undefined
+        }
+      >
         <Row
           icon="layers"
           iconColor="indigo"

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { listPayments } from '@/db/repositories/payments';
+import { listPayments, updatePayment } from '@/db/repositories/payments';
 import { deletePlan } from '@/db/repositories/plans';
 import { loadSpend } from '@/operations/costs/load-spend';
 
@@ -112,6 +112,18 @@ test('saves without a plan when the plan is deleted while the editor is open', a
   await saveEditor();
 
   expect(await listPayments(app.database)).toMatchObject([{ planId: null, amountMinor: 2200 }]);
+});
+
+test('a save keeps a note that synced while the editor was open', async () => {
+  const { context, database, projectServiceId } = await createCostsContext();
+  const { id } = await seedPayment(database, projectServiceId);
+  await renderApp({ context, path: `/sheets/payment?paymentId=${id}` });
+  await typeAmount('8');
+
+  await act(() => updatePayment(database, id, { note: 'INV-1' }));
+  await saveEditor();
+
+  expect(await listPayments(database)).toMatchObject([{ amountMinor: 800, note: 'INV-1' }]);
 });
 
 describe('a saved payment', () => {

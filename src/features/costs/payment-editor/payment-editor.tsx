@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { Controller, useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { useDatabase } from '@/db/database-context';
 import { createPayment, updatePayment } from '@/db/repositories/payments';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import { PAYMENT_KINDS, type PaymentInput } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
 import { ProjectServiceField } from '@/features/services/project-service-field';
@@ -35,7 +37,9 @@ export function PaymentEditor({
   data: PaymentEditorData;
   params: PaymentEditorParams;
 }) {
-  const { payment, plans, usedCurrencies } = data;
+  const { plans, usedCurrencies } = data;
+  // Edits are detected against the payment with which the editor opened.
+  const [payment] = useState(data.payment);
   const database = useDatabase();
   const { locale, currency: deviceCurrency } = useDependencies().localization;
   const today = useToday();
@@ -83,7 +87,8 @@ export function PaymentEditor({
   async function savePayment(values: PaymentInput) {
     // The selected plan may have been deleted elsewhere since it was chosen.
     const input = { ...values, planId: plan?.id ?? null };
-    await (payment ? updatePayment(database, payment.id, input) : createPayment(database, input));
+    if (payment) await updatePayment(database, payment.id, pickChangedFields(payment, input));
+    else await createPayment(database, input);
     showToast(`${KIND_LABELS[input.kind]} saved`);
   }
 

@@ -1,5 +1,6 @@
 import { useDatabase } from '@/db/database-context';
 import { deletePlan, updatePlan } from '@/db/repositories/plans';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import type { Plan } from '@/domain/records/plan';
 import { isPlanActive } from '@/domain/spend/occurrences';
 import { DeleteRow, Row, Section, useConfirm, useEditorAction, type SaveResult } from '@/ui';
@@ -37,7 +38,7 @@ export function PlanActionsSection({ form, plan, paymentCount, today }: PlanActi
         cancelLabel: 'Keep plan',
       });
       if (!isConfirmed) return;
-      await updatePlan(database, plan.id, { ...input, endDate: today });
+      await updatePlan(database, plan.id, { ...pickChangedFields(plan, input), endDate: today });
       result = undefined;
     })();
     return result;

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listPayments } from '@/db/repositories/payments';
-import { findPlan, listPlans } from '@/db/repositories/plans';
+import { findPlan, listPlans, updatePlan } from '@/db/repositories/plans';
 import type { PlanInput } from '@/domain/records/plan';
 
 import {
@@ -117,6 +117,24 @@ test('removing a price change restores the earlier price', async () => {
   await saveEditor();
 
   expect(await findPlan(database, planId)).toMatchObject({ amountMinor: 2000, priceChanges: [] });
+});
+
+test('says that a new billing period also changes past estimates', async () => {
+  await renderSavedPlan();
+
+  await pressRadio('Yearly');
+
+  expect(await screen.findByText(/^Past estimates become yearly too/)).toBeOnTheScreen();
+});
+
+test('a save keeps a cancellation that synced while the editor was open', async () => {
+  const { database, planId } = await renderSavedPlan();
+  await typeAmount('24');
+
+  await act(() => updatePlan(database, planId, { endDate: '2027-02-01' }));
+  await saveEditor();
+
+  expect(await findPlan(database, planId)).toMatchObject({ endDate: '2027-02-01' });
 });
 
 test('Cancel plan ends the plan today', async () => {

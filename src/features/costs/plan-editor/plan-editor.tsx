@@ -5,12 +5,21 @@ import { Controller, useController, useForm, useFormState, useWatch } from 'reac
 import { useDatabase } from '@/db/database-context';
 import { createPlan, updatePlan } from '@/db/repositories/plans';
 import { getLaterDate } from '@/domain/dates/calendar-date';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import { PLAN_PERIODS, type PlanInput, type PlanPeriod } from '@/domain/records/plan';
 import { getDefaultRemindDays } from '@/domain/spend/plan-reminders';
 import { ProjectServiceField } from '@/features/services/project-service-field';
 import type { PlanEditorData } from '@/operations/costs/load-editor-data';
 import { useDependencies } from '@/platform/dependencies-context';
-import { DateRow, FormSheet, OptionalDateRow, Section, SegmentedControl, TextField } from '@/ui';
+import {
+  Banner,
+  DateRow,
+  FormSheet,
+  OptionalDateRow,
+  Section,
+  SegmentedControl,
+  TextField,
+} from '@/ui';
 
 import { PERIOD_LABELS } from '../cost-labels';
 import type { PlanEditorParams } from '../cost-routes';
@@ -60,7 +69,8 @@ export function PlanEditor({ data, params }: { data: PlanEditorData; params: Pla
   }
 
   async function savePlan(input: PlanInput) {
-    await (plan ? updatePlan(database, plan.id, input) : createPlan(database, input));
+    if (plan) await updatePlan(database, plan.id, pickChangedFields(plan, input));
+    else await createPlan(database, input);
   }
 
   return (
@@ -86,6 +96,11 @@ export function PlanEditor({ data, params }: { data: PlanEditorData; params: Pla
         value={period}
         onChange={changePeriod}
       />
+      {plan && plan.period !== period && plan.startDate < today && (
+        <Banner
+          message={`Past estimates become ${PERIOD_LABELS[period].toLowerCase()} too. To switch from now on, cancel this plan and add a new one.`}
+        />
+      )}
       {plan && <NewPriceSection form={form} context={context} plan={plan} />}
       <Section>
         <Controller

@@ -86,7 +86,7 @@ function CredentialContent({
               tone="accent"
               icon="sync"
               title="The value hasn’t synced yet"
-              message="It appears here as soon as it arrives."
+              message="It appears here when it arrives. If it was deleted on another device, edit this credential to enter a new one."
             />
           )}
           <CredentialFieldsSection credential={credential} />

@@ -66,8 +66,13 @@ export function useChooseContent(savedVariable: Variable | null) {
 
   return async function chooseContent(values: VariableFormValues): Promise<VariableContent | null> {
     const { value, credentialId } = values;
-    if (credentialId !== null) return { kind: 'link', credentialId };
-    if (!shouldEncrypt(values, savedVariable)) return { kind: 'plain', value };
+    if (credentialId !== null) {
+      return credentialId === linkedId ? { kind: 'unchanged' } : { kind: 'link', credentialId };
+    }
+    if (!shouldEncrypt(values, savedVariable)) {
+      const isUnchanged = linkedId === null && value === savedVariable?.value;
+      return isUnchanged ? { kind: 'unchanged' } : { kind: 'plain', value };
+    }
     // An empty value has nothing to encrypt, and does not replace a link.
     if (value === '')
       return savedVariable?.value ? { kind: 'plain', value } : { kind: 'unchanged' };

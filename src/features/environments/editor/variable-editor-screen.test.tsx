@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { deleteCredential, listCredentials } from '@/db/repositories/credentials';
-import { createVariable } from '@/db/repositories/variables';
+import { createVariable, updateVariable } from '@/db/repositories/variables';
 
 import {
   enableLock,
@@ -156,6 +156,18 @@ test('explains a deleted credential', async () => {
   await pressButton(/^API_KEY.*(Encrypted|missing)/);
 
   expect(await screen.findByText(/credential was deleted/)).toBeOnTheScreen();
+});
+
+test('a rename keeps a value that changed while the editor was open', async () => {
+  const { database, getVariable, readValues } = await renderEnvironment({ PORT: '3000' });
+  await pressButton(/^PORT/);
+  await enterText('Key', 'HTTP_PORT');
+
+  await act(async () => updateVariable(database, (await getVariable('PORT')).id, { value: '80' }));
+  await pressButton('Save');
+
+  await waitForClosedEditor();
+  expect(await readValues()).toEqual({ HTTP_PORT: '80' });
 });
 
 test('deletes a variable', async () => {

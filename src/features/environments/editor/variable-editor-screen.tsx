@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { deleteVariables } from '@/db/repositories/variables';
 import { useQuery } from '@/db/use-query';
 import { DuplicateError } from '@/domain/errors';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import { usePaywall } from '@/features/billing/use-paywall';
 import { useOperationContext } from '@/operations/operation-context';
 import {
@@ -29,31 +31,34 @@ export function VariableEditorScreen(locator: VariableLocator) {
 }
 
 function VariableEditor({ data, locator }: { data: VariableEditorData; locator: VariableLocator }) {
-  const { variable } = data;
+  // Edits are detected against the variable with which the editor opened.
+  const [variable] = useState(data.variable);
   const context = useOperationContext();
   const { runWithPaywall } = usePaywall();
   const chooseContent = useChooseContent(variable);
+  const defaultValues: VariableFormValues = {
+    key: variable?.key ?? '',
+    value: variable?.value ?? '',
+    encryptionChoice: null,
+    credentialId: variable?.credentialId ?? null,
+    environmentId: data.environmentId ?? data.environments[0]?.id ?? '',
+    envGroupId: variable?.envGroupId ?? locator.envGroupId ?? null,
+    projectServiceId: variable?.projectServiceId ?? locator.projectServiceId ?? null,
+  };
   const form = useForm<VariableFormValues>({
     resolver: zodResolver(variableFormSchema),
-    defaultValues: {
-      key: variable?.key ?? '',
-      value: variable?.value ?? '',
-      encryptionChoice: null,
-      credentialId: variable?.credentialId ?? null,
-      environmentId: data.environmentId ?? data.environments[0]?.id ?? '',
-      envGroupId: variable?.envGroupId ?? locator.envGroupId ?? null,
-      projectServiceId: variable?.projectServiceId ?? locator.projectServiceId ?? null,
-    },
+    defaultValues,
   });
 
   async function saveForm(values: VariableFormValues): Promise<SaveResult> {
     const content = await chooseContent(values);
     if (!content) return 'keep-open';
-    const { key, environmentId, envGroupId, projectServiceId } = values;
+    const changes = pickChangedFields(defaultValues, values);
+    const { key, envGroupId, projectServiceId } = { ...(data.variable ?? values), ...changes };
     const input = {
       variableId: variable?.id,
       key,
-      environmentId,
+      environmentId: values.environmentId,
       envGroupId,
       projectServiceId,
       content,
@@ -70,7 +75,7 @@ function VariableEditor({ data, locator }: { data: VariableEditorData; locator: 
 
   return (
     <FormSheet title={variable ? 'Edit variable' : 'New variable'} form={form} onSave={saveForm}>
-      {variable?.hasMissingCredential && (
+      {data.variable?.hasMissingCredential && (
         <Banner message="This variable’s credential was deleted or hasn’t synced yet. Enter a value or link another credential." />
       )}
       <KeySection form={form} autoFocus={!variable} />
