@@ -11,28 +11,30 @@ export function PreviewHeader({ title, titleStyle = 'inline', actions = [] }: He
   const routeKey = useRoute().key;
   const canGoBack = useNavigationState((state) => state.routes[0]?.key !== routeKey);
   return (
-    <ContentColumn style={styles.header}>
-      <View role="banner" style={styles.bar}>
-        <View style={styles.start}>
-          {canGoBack && (
-            <IconButton label="Back" icon="chevronLeft" isRaised onPress={closeScreen} />
+    <View role="banner">
+      <ContentColumn style={styles.header}>
+        <View style={styles.bar}>
+          <View style={styles.start}>
+            {canGoBack && (
+              <IconButton label="Back" icon="chevronLeft" isRaised onPress={closeScreen} />
+            )}
+          </View>
+          {titleStyle === 'inline' && title !== '' && (
+            <Text role="heading" variant="headline" numberOfLines={1} style={styles.inlineTitle}>
+              {title}
+            </Text>
           )}
+          <View style={styles.end}>
+            <HeaderActions actions={actions} isRaised />
+          </View>
         </View>
-        {titleStyle === 'inline' && title !== '' && (
-          <Text role="heading" variant="headline" numberOfLines={1} style={styles.inlineTitle}>
+        {titleStyle === 'large' && (
+          <Text role="heading" variant="largeTitle" numberOfLines={1} style={styles.largeTitle}>
             {title}
           </Text>
         )}
-        <View style={styles.end}>
-          <HeaderActions actions={actions} isRaised />
-        </View>
-      </View>
-      {titleStyle === 'large' && (
-        <Text role="heading" variant="largeTitle" numberOfLines={1} style={styles.largeTitle}>
-          {title}
-        </Text>
-      )}
-    </ContentColumn>
+      </ContentColumn>
+    </View>
   );
 }
 

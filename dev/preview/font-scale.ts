@@ -2,8 +2,9 @@ import { Dimensions } from 'react-native';
 
 import { typography } from '@/ui/theme/tokens';
 
-/** What keeps its size on a phone: the system's bars, the map, logos and avatars. */
-const FIXED_SIZE_SELECTOR = "[role='tablist'] *, [role='banner'] *, [role='img'] *";
+/** What keeps its size on a phone: the system's bars, and the map, which scales as a whole. */
+const FIXED_SIZE_SELECTOR =
+  "[role='tablist'] *, [role='banner'] *, [role='img'] *, [aria-hidden]:has(> * > canvas) *";
 
 /** Icons are text too, but have no font weight. */
 function createFontRule(fontSize: number, fontScale: number): string {

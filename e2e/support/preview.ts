@@ -79,7 +79,10 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   const variants = listRequestedVariants();
   for (const variant of variants) {
     await applyVariant(page, variant);
-    await page.screenshot({ path: `${directory}/${variant.name}/${name}.png` });
+    await page.screenshot({
+      path: `${directory}/${variant.name}/${name}.png`,
+      animations: 'disabled',
+    });
     if (variant.name === 'dark') await checkAccessibility(page, name, ['color-contrast']);
   }
   await applyVariant(page, DEFAULT_VARIANT);

@@ -1,7 +1,9 @@
+import { and, count } from 'drizzle-orm';
+
 import { countBy } from '@/domain/count-by';
 
 import { isAnyOf } from '../records/json-sql';
-import { listRecords } from '../records/read-records';
+import { isVisible, listRecords } from '../records/read-records';
 import { variables } from '../schema';
 import type { SqlExecutor } from '../sql-executor';
 
@@ -14,4 +16,17 @@ export async function countVariablesByCredential(
   const where = isAnyOf(variables.credentialId, credentialIds);
   const linkedVariables = await listRecords(executor, 'variable', { where });
   return countBy(linkedVariables, ({ credentialId }) => credentialId);
+}
+
+/** Counts the variables, in every environment, of each of `projectServiceIds`. */
+export async function countVariablesByService(
+  executor: SqlExecutor,
+  projectServiceIds: readonly string[],
+): Promise<Map<string | null, number>> {
+  const rows = await executor.orm
+    .select({ projectServiceId: variables.projectServiceId, variableCount: count() })
+    .from(variables)
+    .where(and(isAnyOf(variables.projectServiceId, projectServiceIds), isVisible('variable')))
+    .groupBy(variables.projectServiceId);
+  return new Map(rows.map((row) => [row.projectServiceId, row.variableCount]));
 }

@@ -4,17 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Project } from '@/domain/records/project';
 import { useDependencies } from '@/platform/dependencies-context';
-import { SystemIcon, Text, tileColors, type TileColor } from '@/ui';
+import { SystemIcon, Text } from '@/ui';
 
-const AVATAR_COLORS: TileColor[] = ['indigo', 'teal', 'orange', 'pink', 'blue', 'green', 'purple'];
+import { useAvatarColor } from './avatar-colors';
+
 const RADIUS_TO_SIZE_RATIO = 0.27;
 const GLYPH_TO_SIZE_RATIO = 0.42;
-
-/** The color depends only on the name, so it is the same on every device. */
-function getAvatarColor(name: string): string {
-  const codeSum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return tileColors[AVATAR_COLORS[codeSum % AVATAR_COLORS.length] ?? 'gray'];
-}
 
 interface ProjectAvatarProps {
   project: Pick<Project, 'name' | 'logoUri'>;
@@ -25,6 +20,7 @@ interface ProjectAvatarProps {
 export function ProjectAvatar({ project: { name, logoUri }, size }: ProjectAvatarProps) {
   const { fileStore } = useDependencies();
   const uri = useSyncExternalStore(fileStore.subscribe, () => logoUri && fileStore.getUri(logoUri));
+  const backgroundColor = useAvatarColor(name);
   const frame = { width: size, height: size, borderRadius: size * RADIUS_TO_SIZE_RATIO };
   if (uri) {
     // A copy in the image library's disk cache would outlive Wipe Data.
@@ -43,7 +39,7 @@ export function ProjectAvatar({ project: { name, logoUri }, size }: ProjectAvata
   const [initial] = name.trim();
   const glyphSize = size * GLYPH_TO_SIZE_RATIO;
   return (
-    <View aria-hidden style={[styles.avatar, frame, { backgroundColor: getAvatarColor(name) }]}>
+    <View aria-hidden style={[styles.avatar, frame, { backgroundColor }]}>
       {initial === undefined ? (
         <SystemIcon name="layers" color="onColor" size={glyphSize} />
       ) : (

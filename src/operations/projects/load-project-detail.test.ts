@@ -1,4 +1,5 @@
 import { attachServices } from '@/db/repositories/project-services';
+import { createVariables, deleteVariables } from '@/db/repositories/variables';
 
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestStack } from '../../../test/create-test-stack';
@@ -25,4 +26,20 @@ test("omits an ended plan from its service's active plans", async () => {
 
   const detail = await loadProjectDetail(database, projectId, '2027-01-11');
   expect(detail?.services).toMatchObject([{ activePlans: [] }]);
+});
+
+test("counts a service's variables, without deleted ones", async () => {
+  const { database } = await createTestContext();
+  const { projectId, projectServiceId, envGroupId } = await createTestStack(database);
+  const variables = await createVariables(
+    database,
+    ['A', 'B', 'C'].map((key) => ({ key, envGroupId, projectServiceId })),
+  );
+  await deleteVariables(
+    database,
+    variables.slice(2).map(({ id }) => id),
+  );
+
+  const detail = await loadProjectDetail(database, projectId, '2027-01-11');
+  expect(detail?.services).toMatchObject([{ variableCount: 2 }]);
 });

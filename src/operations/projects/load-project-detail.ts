@@ -1,3 +1,4 @@
+import { countVariablesByService } from '@/db/queries/variable-counts';
 import { listProjectServices } from '@/db/repositories/project-services';
 import { findProject } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
@@ -13,6 +14,7 @@ import { loadProjectSpend } from '../costs/load-project-spend';
 export interface ServiceSummary {
   service: ProjectService;
   activePlans: Plan[];
+  variableCount: number;
   monthlyTotals: TotalsByCurrency;
 }
 
@@ -41,9 +43,15 @@ export async function loadProjectDetail(
     spend.plans.filter((plan) => isPlanActive(plan, today)),
     ({ projectServiceId }) => projectServiceId,
   );
-  const services = (await listProjectServices(executor, { projectId })).map((service) => ({
+  const projectServices = await listProjectServices(executor, { projectId });
+  const variableCounts = await countVariablesByService(
+    executor,
+    projectServices.map(({ id }) => id),
+  );
+  const services = projectServices.map((service) => ({
     service,
     activePlans: activePlans.get(service.id) ?? [],
+    variableCount: variableCounts.get(service.id) ?? 0,
     monthlyTotals: spend.monthlyTotalsByServiceId.get(service.id) ?? {},
   }));
   return {

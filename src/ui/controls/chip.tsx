@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     maxWidth: 240,
     marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.pill,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget },
+  input: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.pill,
   },
 });

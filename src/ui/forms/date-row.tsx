@@ -5,6 +5,7 @@ import { IconButton } from '../primitives/icon-button';
 import { PressableScale } from '../primitives/pressable-scale';
 import { useSystemControls } from '../system-controls/system-controls';
 import { spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { FieldError } from './field-error';
 import { ValuePill } from './value-pill';
 
@@ -17,14 +18,19 @@ interface DateRowProps {
   onClear?: () => void;
 }
 
+function useControlsStyle() {
+  return [styles.controls, useIsLargeText() ? styles.stackedControls : styles.inlineControls];
+}
+
 export function DateRow({ label, value, onChange, error, onClear }: DateRowProps) {
   const { DatePicker } = useSystemControls();
+  const controlsStyle = useControlsStyle();
   return (
     <View>
       <Row
         title={label}
         value={
-          <View style={styles.controls}>
+          <View style={controlsStyle}>
             {onClear && (
               <IconButton
                 label={`Clear ${label}`}
@@ -60,13 +66,14 @@ export function OptionalDateRow({
   ...rowProps
 }: OptionalDateRowProps) {
   const { label, onChange } = rowProps;
+  const controlsStyle = useControlsStyle();
   if (value !== null) return <DateRow {...rowProps} value={value} onClear={() => onChange(null)} />;
   return (
     <Row
       title={label}
       value={
         <PressableScale
-          style={styles.controls}
+          style={controlsStyle}
           aria-label={`${label}: ${emptyText}`}
           onPress={() => onChange(initialDate)}
         >
@@ -78,5 +85,8 @@ export function OptionalDateRow({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  inlineControls: { marginVertical: -spacing.sm },
+  // The date stays under its label, and the clear button follows it.
+  stackedControls: { flexDirection: 'row-reverse' },
 });

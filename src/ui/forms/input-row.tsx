@@ -84,7 +84,11 @@ const styles = StyleSheet.create({
   inlineField: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   inlineInput: { flex: 1, minHeight: sizes.touchTarget, textAlign: 'right' },
   stackedField: { flex: 1, paddingTop: spacing.md },
-  stackedInput: { minHeight: sizes.touchTarget, marginTop: -spacing.xs },
+  stackedInput: {
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   multilineInput: {
     minHeight: 88,
     maxHeight: 240,

@@ -31,4 +31,6 @@ export function Input({ variant = 'body', isMonospace, style, ...inputProps }: I
   );
 }
 
-const styles = StyleSheet.create({ input: { minWidth: 0, padding: 0 } });
+const styles = StyleSheet.create({
+  input: { minWidth: 0, paddingHorizontal: 0, paddingVertical: 0 },
+});

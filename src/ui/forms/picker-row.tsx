@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Row } from '../lists/row';
 import { Text } from '../primitives/text';
 import { spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { FieldError } from './field-error';
 import { PickerSheet, type PickerSheetProps } from './picker-sheet';
 
@@ -20,6 +21,7 @@ interface PickerRowProps<Value> extends Omit<PickerSheetProps<Value>, 'title' | 
 export function PickerRow<Value extends string | null>(props: PickerRowProps<Value>) {
   const { label, valueIcon, error, isReadOnly, ...pickerProps } = props;
   const [isOpen, setIsOpen] = useState(false);
+  const isLargeText = useIsLargeText();
   const selectedLabel =
     props.options.find((option) => option.value === props.value)?.label ?? 'Choose';
 
@@ -36,7 +38,7 @@ export function PickerRow<Value extends string | null>(props: PickerRowProps<Val
         hasChevron={!isReadOnly}
         onPress={isReadOnly ? undefined : openPicker}
         value={
-          <View style={styles.selection}>
+          <View style={[styles.selection, { maxWidth: isLargeText ? '100%' : '60%' }]}>
             {valueIcon}
             <Text color="secondaryText" numberOfLines={1} style={styles.text}>
               {selectedLabel}
@@ -51,6 +53,6 @@ export function PickerRow<Value extends string | null>(props: PickerRowProps<Val
 }
 
 const styles = StyleSheet.create({
-  selection: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  selection: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flexShrink: 1 },
 });

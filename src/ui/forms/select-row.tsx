@@ -6,19 +6,21 @@ import { Row } from '../lists/row';
 import { SystemIcon } from '../primitives/system-icon';
 import { Text } from '../primitives/text';
 import { sizes, spacing } from '../theme/tokens';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { FieldError } from './field-error';
 
 /** Selects one of a few options from a menu. A long list needs `PickerRow`. */
 export function SelectRow<Value>(props: ChoiceProps<Value> & { error?: string }) {
   const selectedLabel = getSelectedLabel(props) || 'Choose';
+  const isLargeText = useIsLargeText();
   return (
     <View>
       <Row
         title={props.label}
         value={
-          <View style={styles.menu}>
+          <View style={isLargeText ? styles.stackedMenu : styles.menu}>
             <Menu label={`${props.label}: ${selectedLabel}`} items={toMenuItems(props)}>
-              <View style={styles.trigger}>
+              <View style={[styles.trigger, !isLargeText && styles.inlineTrigger]}>
                 <Text color="secondaryText" numberOfLines={1} style={styles.value}>
                   {selectedLabel}
                 </Text>
@@ -35,14 +37,15 @@ export function SelectRow<Value>(props: ChoiceProps<Value> & { error?: string })
 
 const styles = StyleSheet.create({
   menu: { marginVertical: -spacing.sm },
+  stackedMenu: { maxWidth: '100%' },
   trigger: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: 200,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
+  inlineTrigger: { maxWidth: 200 },
   value: { flexShrink: 1 },
 });

@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
     marginVertical: spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
 });

@@ -13,6 +13,8 @@ import { useColors } from '../theme/use-colors';
 import { useIsLargeText } from '../theme/use-is-large-text';
 import { RowFrame } from './row-frame';
 
+const MIN_TITLES_WIDTH = 88;
+
 export interface RowProps {
   title: string;
   subtitle?: ReactNode;
@@ -23,7 +25,7 @@ export interface RowProps {
   iconColor?: TileColor;
   /** A logo or avatar, instead of `icon`. */
   leading?: ReactNode;
-  /** Moves below the title at a large text size. A node must not be pressable with `onPress`. */
+  /** Moves below the title when it does not fit. A node must not be pressable with `onPress`. */
   value?: ReactNode;
   badge?: BadgeProps;
   /** Must not be pressable when the row has `onPress`. */
@@ -57,13 +59,19 @@ function SelectionMark({
   );
 }
 
+function selectLayout(isLargeText: boolean, hasTextValue: boolean) {
+  if (isLargeText) return { body: styles.stackedBody, titles: styles.stackedTitles };
+  return hasTextValue ? { body: styles.wrappingBody, titles: styles.wrappingTitles } : {};
+}
+
 function RowContent(props: RowProps) {
   const { title, subtitle, titleColor, isMonospace, icon, value, badge } = props;
   const isLargeText = useIsLargeText();
+  const layout = selectLayout(isLargeText, typeof value === 'string');
   return (
     <RowFrame leading={icon ? <IconTile icon={icon} color={props.iconColor} /> : props.leading}>
-      <View style={[styles.body, isLargeText && styles.stackedBody]}>
-        <View style={styles.titles}>
+      <View style={[styles.body, layout.body]}>
+        <View style={[styles.titles, layout.titles]}>
           <Text
             variant={isMonospace ? 'label' : 'body'}
             color={titleColor}
@@ -80,7 +88,7 @@ function RowContent(props: RowProps) {
           {typeof subtitle !== 'string' && subtitle}
         </View>
         {typeof value === 'string' ? (
-          <Text color="secondaryText" isTabular style={!isLargeText && styles.value}>
+          <Text color="secondaryText" isTabular style={styles.value}>
             {value}
           </Text>
         ) : (
@@ -141,7 +149,11 @@ const styles = StyleSheet.create({
   },
   stackedBody: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
   titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  stackedTitles: { alignSelf: 'stretch' },
+  // A value that leaves the titles less than their basis moves below them instead of breaking.
+  wrappingBody: { flexWrap: 'wrap', alignContent: 'center', rowGap: spacing.xxs },
+  wrappingTitles: { flexBasis: MIN_TITLES_WIDTH },
+  value: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },
   menuSpacer: { width: spacing.xl },
   menu: { position: 'absolute', top: 0, bottom: 0, right: spacing.xs, justifyContent: 'center' },

@@ -76,11 +76,12 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -7,8 +7,9 @@ import { Banner } from '../feedback/banner';
 import { Button, type ButtonProps } from '../primitives/button';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
-import { spacing } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { useColors } from '../theme/use-colors';
+import { useIsLargeText } from '../theme/use-is-large-text';
 import { ContentColumn, SCROLL_PROPS, useBottomPadding } from './content-layout';
 
 const CARET_CLEARANCE = 72;
@@ -34,20 +35,32 @@ export function SheetFrame(props: SheetFrameProps) {
   const paddingBottom = useBottomPadding();
   // An iOS sheet starts below the status bar; an Android one covers the whole screen.
   const paddingTop = Platform.OS === 'ios' ? 0 : insets.top;
+  const isLargeText = useIsLargeText();
+  const heading = title !== '' && (
+    <Text
+      role="heading"
+      variant="headline"
+      isCentered={!isLargeText}
+      numberOfLines={2}
+      style={isLargeText ? styles.stackedTitle : styles.title}
+    >
+      {title}
+    </Text>
+  );
+  const sideStyle = [styles.headerSide, action && styles.wideHeaderSide];
 
   return (
     <View style={[styles.fill, { backgroundColor, paddingTop }]}>
       <View style={styles.header}>
-        <View style={styles.headerStart}>
+        <View style={[sideStyle, styles.headerStart]}>
           <IconButton label="Close" icon="close" isRaised onPress={onClose} />
         </View>
-        {title !== '' && (
-          <Text role="heading" variant="headline" isCentered numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-        )}
-        <View style={styles.headerEnd}>{action && <Button {...action} isCompact />}</View>
+        {!isLargeText && heading}
+        <View style={[sideStyle, styles.headerEnd]}>
+          {action && <Button {...action} isCompact />}
+        </View>
       </View>
+      {isLargeText && heading}
       {errorMessage ? (
         <ContentColumn style={styles.error}>
           <Banner tone="error" message={errorMessage} />
@@ -84,9 +97,13 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  headerStart: { flexGrow: 1, minWidth: 72, alignItems: 'flex-start' },
-  headerEnd: { flexGrow: 1, minWidth: 72, alignItems: 'flex-end' },
+  headerSide: { flexGrow: 1, minWidth: sizes.touchTarget },
+  // As wide as a Save button, which keeps the title centered.
+  wideHeaderSide: { minWidth: 72 },
+  headerStart: { alignItems: 'flex-start' },
+  headerEnd: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },
+  stackedTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   error: { paddingBottom: spacing.sm },
   content: { paddingTop: spacing.sm },
   footer: { paddingTop: spacing.md, gap: spacing.sm },

@@ -15,7 +15,7 @@ import { Banner, Hero, ListScreen, QueryScreen, Row, Section, sizes } from '@/ui
 import { CredentialIcon } from '../credential-icon';
 import { CredentialFieldsSection } from './credential-fields-section';
 import { DeleteCredentialRow } from './delete-credential-row';
-import { formatInstant } from './format-instant';
+import { formatInstant } from '@/domain/dates/format-instant';
 import { PreviousValueRow } from './previous-value-row';
 import { UsageRow } from './usage-row';
 import { ValueCard } from './value-card';

@@ -5,7 +5,7 @@ import { useOperationContext } from '@/operations/operation-context';
 import { Row, showErrorToast, showToast, Text, useConfirm, type MenuItem } from '@/ui';
 
 import { MaskedValue } from '../masked-value';
-import { formatInstant } from './format-instant';
+import { formatInstant } from '@/domain/dates/format-instant';
 import { useSecretValue } from './use-secret-value';
 
 interface PreviousValueRowProps {

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
 import { useDatabase } from '@/db/database-context';
 import { deleteVariables } from '@/db/repositories/variables';
-import { toCalendarDate } from '@/domain/dates/calendar-date';
-import { formatDate } from '@/domain/dates/format-date';
+import { formatInstant } from '@/domain/dates/format-instant';
 import { formatCount } from '@/domain/format-count';
 import type { Variable } from '@/domain/records/variable';
 import { groupByKey } from '@/domain/variables/group-by-key';
@@ -13,7 +15,10 @@ import {
   Footnote,
   GroupedList,
   ModalSheet,
+  PressableScale,
   Row,
+  sizes,
+  spacing,
   Text,
   useConfirm,
   useSave,
@@ -47,9 +52,14 @@ export function ConflictsSheet({ environment, conflictingKeys, onClose }: Confli
     if (isConfirmed) await deleteVariables(database, otherIds);
   }
 
+  function openCredential({ credentialId }: Variable) {
+    onClose();
+    router.navigate(`/projects/credential/${credentialId}`);
+  }
+
   function renderDefinition(variable: Variable) {
     const groupName = environment.groups.find(({ id }) => id === variable.envGroupId)?.name;
-    const date = formatDate(toCalendarDate(variable.updatedAt), locale);
+    const date = formatInstant(variable.updatedAt, locale);
     return (
       <Row
         title={variable.key}
@@ -57,10 +67,21 @@ export function ConflictsSheet({ environment, conflictingKeys, onClose }: Confli
         subtitle={
           <>
             <ValuePreview variable={variable} />
-            <Text variant="footnote" color="secondaryText">{`${groupName} · Updated ${date}`}</Text>
+            <Text variant="footnote" color="secondaryText">{`${groupName} · ${date}`}</Text>
+            {variable.credentialId !== null && !variable.hasMissingCredential && (
+              <PressableScale
+                aria-label={`View value of ${variable.key} in ${groupName}, updated ${date}`}
+                onPress={() => openCredential(variable)}
+                style={styles.link}
+              >
+                <Text variant="label" color="accent">
+                  View value
+                </Text>
+              </PressableScale>
+            )}
           </>
         }
-        trailing={
+        value={
           <Button
             label="Keep"
             accessibilityLabel={`Keep ${variable.key} with ${describeValue(variable)}, in ${groupName}, updated ${date}`}
@@ -96,3 +117,7 @@ export function ConflictsSheet({ environment, conflictingKeys, onClose }: Confli
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', marginVertical: -spacing.sm },
+});

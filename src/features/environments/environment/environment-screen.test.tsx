@@ -144,3 +144,17 @@ test('resolves a key that sync put in one group twice', async () => {
   expect(await screen.findByText('No conflicts left')).toBeOnTheScreen();
   expect(await readValues()).toEqual({ PORT: '4000' });
 });
+
+test('opens the credential of a conflicting encrypted variable', async () => {
+  const { getPathname, getVariable } = await renderEnvironment(
+    { API_KEY: 'hunter2' },
+    ({ database, envGroupId }) =>
+      createRecord(database, 'variable', { envGroupId, key: 'API_KEY', value: '' }),
+  );
+  const { credentialId } = await getVariable('API_KEY');
+
+  await pressButton('Resolve');
+  await pressButton(/^View value of API_KEY/);
+
+  await waitFor(() => expect(getPathname()).toBe(`/projects/credential/${credentialId}`));
+});

@@ -50,6 +50,8 @@ const styles = StyleSheet.create({
     minWidth: '22%',
     gap: spacing.xxs,
     padding: spacing.md,
+    // Lets three stats share a line at 320 points.
+    paddingRight: spacing.sm,
     borderRadius: radii.button,
     borderCurve: 'continuous',
   },

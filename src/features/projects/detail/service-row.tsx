@@ -9,17 +9,18 @@ import { useDependencies } from '@/platform/dependencies-context';
 import { Row, sizes } from '@/ui';
 
 export function ServiceRow({ summary }: { summary: ServiceSummary }) {
-  const { service, activePlans, monthlyTotals } = summary;
+  const { service, activePlans, variableCount, monthlyTotals } = summary;
   const { catalogService } = service;
   const router = useRouter();
   const { locale } = useDependencies().localization;
   const planText =
     activePlans.length > 1 ? formatCount(activePlans.length, 'plan') : activePlans[0]?.name;
+  const variableText = variableCount > 0 && formatCount(variableCount, 'variable');
   return (
     <Row
       leading={<ServiceLogo service={catalogService} size={sizes.rowLogo} />}
       title={catalogService.name}
-      subtitle={[SERVICE_CATEGORY_LABELS[catalogService.category], planText]
+      subtitle={[SERVICE_CATEGORY_LABELS[catalogService.category], planText || variableText]
         .filter(Boolean)
         .join(' · ')}
       value={formatTotals(monthlyTotals, locale, '\n') || undefined}

@@ -1,0 +1,12 @@
+import { assignAvatarColors } from './assign-avatar-colors';
+
+test('gives different colors to names with the same hash', () => {
+  expect([...assignAvatarColors(['ab', 'ba']).values()]).toEqual(['purple', 'indigo']);
+});
+
+test('reuses colors only after all seven are assigned', () => {
+  const names = Array.from({ length: 16 }, (_, index) => `Project ${index}`);
+  const colors = [...assignAvatarColors(names).values()];
+
+  expect([new Set(colors.slice(0, 7)).size, new Set(colors).size]).toEqual([7, 7]);
+});
