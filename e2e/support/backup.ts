@@ -12,7 +12,7 @@ export function pressButton(page: Page, name: string): Promise<void> {
 }
 
 export function readRecoveryCode(page: Page): Promise<string> {
-  return page.getByRole('img', { name: /^Recovery code/ }).innerText();
+  return page.getByRole('group', { name: /^Recovery code/ }).innerText();
 }
 
 export async function downloadBackup(page: Page): Promise<DownloadedBackup> {

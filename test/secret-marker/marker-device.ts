@@ -13,12 +13,15 @@ const ENCODED_MARKERS = (['utf8', 'base64', 'hex'] as const).map((encoding) =>
 );
 const CONSOLE_METHODS = ['debug', 'info', 'log', 'warn', 'error'] as const;
 
-/** Returns the names of the `locations` that hold the marker as text, base64 or hex. */
-export function findMarker(locations: Record<string, unknown>): string[] {
+/** Returns the names of the `locations` that hold one of `markers`, by default `MARKER` in any encoding. */
+export function findMarker(
+  locations: Record<string, unknown>,
+  markers = ENCODED_MARKERS,
+): string[] {
   return Object.entries(locations)
     .filter(([, content]) => {
       const text = inspect(content, { depth: null, maxArrayLength: null, maxStringLength: null });
-      return ENCODED_MARKERS.some((encodedMarker) => text.includes(encodedMarker));
+      return markers.some((marker) => text.includes(marker));
     })
     .map(([name]) => name);
 }
@@ -39,14 +42,17 @@ export async function createMarkerDevice() {
     ...context,
     ...(await createTestStack(context.database)),
     /** Returns the names of the device's stores that hold the marker. */
-    findLeaks: () =>
-      findMarker({
-        database: readDatabaseFiles(databasePath),
-        preferences: preferences.items,
-        secureStorage: secureStorage.items,
-        files: [...fileStore.files].map(([path, bytes]) => [path, Buffer.from(bytes).toString()]),
-        notifications: notifications.scheduled,
-        log: consoleSpies.map((spy) => spy.mock.calls),
-      }),
+    findLeaks: (markers?: string[]) =>
+      findMarker(
+        {
+          database: readDatabaseFiles(databasePath),
+          preferences: preferences.items,
+          secureStorage: secureStorage.items,
+          files: [...fileStore.files].map(([path, bytes]) => [path, Buffer.from(bytes).toString()]),
+          notifications: notifications.scheduled,
+          log: consoleSpies.map((spy) => spy.mock.calls),
+        },
+        markers,
+      ),
   };
 }

@@ -12,7 +12,7 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }) {
     >
       <View
         accessible
-        role="img"
+        role="group"
         aria-label={`Recovery code: ${[...recoveryCode.replaceAll('-', ',')].join(' ')}`}
         style={styles.groups}
       >
