@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -6,6 +7,7 @@ import { useDatabase } from '@/db/database-context';
 import { deleteConnection, updateConnection } from '@/db/repositories/connections';
 import { useQuery } from '@/db/use-query';
 import type { ArchitectureMap } from '@/domain/architecture-map/architecture-map';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import { connectionSchema, type ConnectionInput } from '@/domain/records/connection';
 import {
   loadConnectionEditorData,
@@ -26,6 +28,7 @@ export function ConnectionEditorScreen({ connectionId }: { connectionId: string 
 
 function ConnectionEditor({ map, connection }: ConnectionEditorData) {
   const database = useDatabase();
+  const [initialConnection] = useState(connection);
   const form = useForm({
     resolver: zodResolver(connectionSchema),
     defaultValues: {
@@ -37,7 +40,8 @@ function ConnectionEditor({ map, connection }: ConnectionEditorData) {
   const { control } = form;
 
   async function saveConnection(values: ConnectionInput): Promise<void> {
-    await updateConnection(database, connection.id, values);
+    const changes = pickChangedFields<ConnectionInput>(initialConnection, values);
+    await updateConnection(database, connection.id, changes);
   }
 
   function reverseDirection(): void {

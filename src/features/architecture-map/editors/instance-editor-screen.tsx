@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { useDatabase } from '@/db/database-context';
 import { createInstance, deleteInstance, updateInstance } from '@/db/repositories/instances';
 import { useQuery } from '@/db/use-query';
 import { formatCount } from '@/domain/format-count';
+import { pickChangedFields } from '@/domain/records/changed-fields';
 import { instanceSchema, type Instance, type InstanceInput } from '@/domain/records/instance';
 import { ProjectServiceField } from '@/features/services/project-service-field';
 import {
@@ -40,6 +42,7 @@ function InstanceEditor({
   environmentId,
 }: InstanceEditorData & { environmentId?: string }) {
   const database = useDatabase();
+  const [initialInstance] = useState(instance);
   const form = useForm({
     resolver: zodResolver(instanceSchema),
     defaultValues: {
@@ -53,8 +56,12 @@ function InstanceEditor({
   const { control } = form;
 
   async function saveInstance(values: InstanceInput): Promise<void> {
-    if (instance) await updateInstance(database, instance.id, values);
-    else await createInstance(database, values);
+    if (initialInstance) {
+      const changes = pickChangedFields<InstanceInput>(initialInstance, values);
+      await updateInstance(database, initialInstance.id, changes);
+    } else {
+      await createInstance(database, values);
+    }
   }
 
   function suggestName(projectServiceId: string | null): void {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createConnection, listConnections } from '@/db/repositories/connections';
-import { findInstance, listInstances } from '@/db/repositories/instances';
+import { findInstance, listInstances, updateInstance } from '@/db/repositories/instances';
 
 import { renderMap, tapMap } from '../../../../test/render-map';
 import { pressAlertButton } from '../../../../test/system-controls';
@@ -34,6 +34,18 @@ describe('instance editor', () => {
       region: 'fsn1',
       projectServiceId,
     });
+  });
+
+  test('keeps a field that changed elsewhere while it was open', async () => {
+    const { database, getPathname, api } = await renderMap();
+    await tapMap('api');
+    await enterText('Name', 'gateway');
+
+    await act(() => updateInstance(database, api.id, { region: 'nbg1' }));
+    await pressButton('Save');
+    await waitForMap(getPathname);
+
+    expect(await findInstance(database, api.id)).toMatchObject({ name: 'gateway', region: 'nbg1' });
   });
 
   test('names a new instance after its service', async () => {
