@@ -1,8 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Project } from '@/domain/records/project';
-import { Row, SelectRow } from '@/ui';
+import { Menu, Row, RowFrame, sizes, spacing, SystemIcon, Text } from '@/ui';
+
+const LABEL = 'Add a service';
 
 interface AddServiceRowProps {
   projects: readonly Project[];
@@ -30,14 +33,29 @@ export function AddServiceRow({ projects, projectServiceIds, onAdd }: AddService
 
   const [firstProject] = projects;
   if (!firstProject) return null;
+  const menuItems = projects.map(({ id, name }) => ({
+    label: `To ${name}`,
+    onSelect: () => openCatalog(id),
+  }));
   return projects.length === 1 ? (
-    <Row title="Add a service" titleColor="accent" onPress={() => openCatalog(firstProject.id)} />
+    <Row title={LABEL} titleColor="accent" onPress={() => openCatalog(firstProject.id)} />
   ) : (
-    <SelectRow
-      label="Add a service to"
-      options={projects.map(({ id, name }) => ({ value: id, label: name }))}
-      value=""
-      onChange={openCatalog}
-    />
+    <RowFrame>
+      <Menu label={LABEL} items={menuItems}>
+        <View style={styles.trigger}>
+          <Text color="accent">{LABEL}</Text>
+          <SystemIcon name="chevronDown" color="accent" size={sizes.smallIcon} />
+        </View>
+      </Menu>
+    </RowFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  trigger: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

@@ -32,7 +32,7 @@ test('selects a service that is attached from the editor, and keeps the input', 
 test('asks for the project when there are several', async () => {
   await openPlanEditor(['Acme', 'Globex']);
 
-  await selectMenuItem('Add a service to: Choose', 'Globex');
+  await selectMenuItem('Add a service', 'To Globex');
   await attachHetzner();
   await pressButton('Service: Hetzner');
 

@@ -6,7 +6,8 @@ import { isPlanActive } from '@/domain/spend/occurrences';
 import { DeleteRow, Row, Section, useConfirm, useEditorAction, type SaveResult } from '@/ui';
 
 import { getPlanName } from '../cost-labels';
-import type { PlanForm } from './plan-form';
+import type { PlanForm, PlanValues } from './plan-form';
+import { useResumePlan } from './use-resume-plan';
 
 interface PlanActionsSectionProps {
   form: PlanForm;
@@ -25,33 +26,33 @@ export function PlanActionsSection({ form, plan, paymentCount, today }: PlanActi
   const database = useDatabase();
   const confirm = useConfirm();
   const runEditorAction = useEditorAction();
+  const resumePlan = useResumePlan(plan, today);
+  const isResumable = plan.endDate !== null && plan.endDate <= today;
   const isCancellable = isPlanActive(plan, today) && plan.endDate !== today;
 
-  /** Saves the form's other edits with the end date, since the sheet closes afterwards. */
-  async function cancelPlan(): Promise<SaveResult> {
-    let result: SaveResult = 'keep-open';
-    await form.handleSubmit(async (input) => {
-      const isConfirmed = await confirm({
-        title: `Cancel ${getPlanName(plan)}?`,
-        message: 'It ends today and its history stays. Cancel it with the provider too.',
-        confirmLabel: 'End today',
-        cancelLabel: 'Keep plan',
-      });
-      if (!isConfirmed) return;
-      await updatePlan(database, plan.id, { ...pickChangedFields(plan, input), endDate: today });
-      result = undefined;
-    })();
-    return result;
+  async function cancelPlan(values: PlanValues): Promise<SaveResult> {
+    const isConfirmed = await confirm({
+      title: `Cancel ${getPlanName(plan)}?`,
+      message: 'It ends today and its history stays. Cancel it with the provider too.',
+      confirmLabel: 'End today',
+      cancelLabel: 'Keep plan',
+    });
+    if (!isConfirmed) return 'keep-open';
+    await updatePlan(database, plan.id, { ...pickChangedFields(plan, values), endDate: today });
+  }
+
+  /** Passes `action` the form's other edits to save, since the sheet closes afterwards. */
+  function submitWith(action: (values: PlanValues) => Promise<SaveResult>) {
+    void form.handleSubmit((values) => runEditorAction(() => action(values)))();
   }
 
   return (
     <Section>
       {isCancellable && (
-        <Row
-          title="Cancel plan"
-          titleColor="accent"
-          onPress={() => void runEditorAction(cancelPlan)}
-        />
+        <Row title="Cancel plan" titleColor="accent" onPress={() => submitWith(cancelPlan)} />
+      )}
+      {isResumable && (
+        <Row title="Resume plan" titleColor="accent" onPress={() => submitWith(resumePlan)} />
       )}
       <DeleteRow
         label="Delete plan"

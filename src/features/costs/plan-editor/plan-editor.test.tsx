@@ -150,6 +150,41 @@ test('Cancel plan ends the plan today', async () => {
   });
 });
 
+describe('Resume plan', () => {
+  test('clears the end date at once when no charge was missed', async () => {
+    const { database, planId } = await renderSavedPlan({ endDate: '2026-12-20' });
+
+    await pressButton('Resume plan');
+    await waitForEditorToClose();
+
+    expect(await findPlan(database, planId)).toMatchObject({ endDate: null });
+  });
+
+  test('clears the end date after a gap when the plan never stopped', async () => {
+    const { database } = await renderSavedPlan({ endDate: '2026-11-20' });
+
+    await pressButton('Resume plan');
+    await pressAlertButton('It never stopped');
+    await waitForEditorToClose();
+
+    expect(await listPlans(database)).toMatchObject([{ startDate: '2026-11-12', endDate: null }]);
+  });
+
+  test('starts a second plan today at the latest price', async () => {
+    const priceChanges = [{ effectiveDate: '2026-11-15', amountMinor: 2500 }];
+    const { database } = await renderSavedPlan({ endDate: '2026-11-20', priceChanges });
+
+    await pressButton('Resume plan');
+    await pressAlertButton('Start again today');
+    await waitForEditorToClose();
+
+    expect(await listPlans(database)).toMatchObject([
+      { startDate: '2026-11-12', endDate: '2026-11-20' },
+      { name: 'Pro', startDate: '2027-01-11', endDate: null, amountMinor: 2500, priceChanges: [] },
+    ]);
+  });
+});
+
 test('Delete plan keeps its payments and says so', async () => {
   const { database } = await renderSavedPlan();
 

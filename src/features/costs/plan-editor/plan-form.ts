@@ -27,7 +27,8 @@ export interface PlanFormValues extends AmountValues {
   remindDaysBefore: string;
 }
 
-export type PlanForm = UseFormReturn<PlanFormValues, unknown, z.output<typeof planSchema>>;
+export type PlanValues = z.output<typeof planSchema>;
+export type PlanForm = UseFormReturn<PlanFormValues, unknown, PlanValues>;
 
 export interface PlanFormContext {
   /** Null for a new plan. */

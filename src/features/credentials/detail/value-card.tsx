@@ -23,7 +23,7 @@ export function ValueCard({ version }: { version: CredentialVersion }) {
       <Banner
         icon="key"
         title={state.message}
-        message="The encrypted value is kept as it is. Open it on the device that saved it, or enter a new value."
+        message="The encrypted value is kept as it is. Open it on the device that saved it, restore a backup made there, or enter a new value."
       />
     );
   }
