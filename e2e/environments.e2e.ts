@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 import { parse } from 'dotenv';
 
 import { expect, openPreview, test } from './support/preview';
+import { chooseFile, downloadFile, pressButton } from './support/user-actions';
 
 async function importFile(page: Page, text: string) {
   await openPreview(page, { hasSampleData: true });
@@ -14,12 +13,8 @@ async function importFile(page: Page, text: string) {
   await page.getByRole('button', { name: /^Preview/ }).click();
   await page.getByRole('button', { name: 'Import .env' }).click();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Choose a file/ }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: '.env', mimeType: 'text/plain', buffer: Buffer.from(text) });
-  await page.getByRole('button', { name: 'Import', exact: true }).click();
+  await chooseFile(page, /^Choose a file/, { name: '.env', buffer: Buffer.from(text) });
+  await pressButton(page, 'Import');
 }
 
 test('an imported file exports with the same values for dotenv', async ({ page }) => {
@@ -28,10 +23,9 @@ test('an imported file exports with the same values for dotenv', async ({ page }
   await page.getByRole('button', { name: 'Export .env' }).click();
   await page.getByRole('button', { name: 'Export Preview' }).click();
   await page.getByRole('radio', { name: /^Node\.js/ }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export Preview' }).click();
+  const { buffer } = await downloadFile(page, 'Export Preview');
 
-  expect(parse(await readFile(await (await download).path()))).toEqual({
+  expect(parse(buffer)).toEqual({
     DB_PASS: 'pä$$ "word"',
     NOTE: 'two\nlines',
     PORT: '3000',

@@ -1,21 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { expect, openPreview, test, waitForPreview } from './support/preview';
+import { getButton, pressButton, enterText, downloadFile } from './support/user-actions';
 
 const SECRET_VALUE = 'sk_test_main_path_4242';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function fillField(page: Page, name: string, text: string) {
-  await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
 async function saveSheet(page: Page) {
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, 'Save')).toBeHidden();
 }
 
@@ -27,10 +18,8 @@ async function expectCostsTotal(page: Page, expectedTotal: string) {
 }
 
 async function exportProduction(page: Page): Promise<string> {
-  await getButton(page, 'Export .env').click();
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Export production').click();
-  return readFile(await (await download).path(), 'utf8');
+  await pressButton(page, 'Export .env');
+  return (await downloadFile(page, 'Export production')).buffer.toString();
 }
 
 test('goes from a new project to its spend and an exported .env, and survives a reload', async ({
@@ -39,48 +28,48 @@ test('goes from a new project to its spend and an exported .env, and survives a 
   await openPreview(page);
 
   await test.step('create a project from a template', async () => {
-    await getButton(page, 'Template').click();
-    await fillField(page, 'Name', 'Invoicely');
+    await pressButton(page, 'Template');
+    await enterText(page, 'Name', 'Invoicely');
     await saveSheet(page);
     await expect(page.getByRole('heading', { name: 'Invoicely' })).toBeVisible();
   });
 
   await test.step('add a plan', async () => {
-    await getButton(page, /^Stripe/).click();
-    await getButton(page, 'Add plan').click();
-    await fillField(page, 'Amount', '20');
-    await fillField(page, 'Name', 'Billing');
+    await pressButton(page, /^Stripe/);
+    await pressButton(page, 'Add plan');
+    await enterText(page, 'Amount', '20');
+    await enterText(page, 'Name', 'Billing');
     await page.getByLabel('Starts').fill('2026-11-12');
     await saveSheet(page);
     await expectCostsTotal(page, '$20.00');
   });
 
   await test.step('log a payment, which replaces the estimate', async () => {
-    await getButton(page, 'Log payment').click();
-    await getButton(page, /^Plan: /).click();
+    await pressButton(page, 'Log payment');
+    await pressButton(page, /^Plan: /);
     await page.getByRole('radio', { name: /Billing/ }).click();
-    await fillField(page, 'Amount', '34.50');
+    await enterText(page, 'Amount', '34.50');
     await saveSheet(page);
     await expectCostsTotal(page, '$34.50');
   });
 
   await test.step('store a credential', async () => {
-    await getButton(page, 'Add credential').click();
-    await fillField(page, 'Name', 'Stripe secret key');
-    await fillField(page, 'Value', SECRET_VALUE);
+    await pressButton(page, 'Add credential');
+    await enterText(page, 'Name', 'Stripe secret key');
+    await enterText(page, 'Value', SECRET_VALUE);
     await saveSheet(page);
   });
 
   await test.step('link a variable to it', async () => {
-    await getButton(page, 'Add variable').click();
-    await fillField(page, 'Key', 'STRIPE_SECRET_KEY');
-    await getButton(page, /^Link a credential/).click();
+    await pressButton(page, 'Add variable');
+    await enterText(page, 'Key', 'STRIPE_SECRET_KEY');
+    await pressButton(page, /^Link a credential/);
     await page.getByRole('radio', { name: /^Stripe secret key/ }).click();
     await saveSheet(page);
   });
 
   await test.step('export production', async () => {
-    await getButton(page, 'Back').click();
+    await pressButton(page, 'Back');
     expect(await exportProduction(page)).toBe(`STRIPE_SECRET_KEY=${SECRET_VALUE}\n`);
   });
 
@@ -88,7 +77,7 @@ test('goes from a new project to its spend and an exported .env, and survives a 
     await page.goto('/');
     await waitForPreview(page);
     await expectCostsTotal(page, '$34.50');
-    await getButton(page, 'Invoicely SaaS $20.00 per month 7 services').click();
+    await pressButton(page, 'Invoicely SaaS $20.00 per month 7 services');
     expect(await exportProduction(page)).toBe(`STRIPE_SECRET_KEY=${SECRET_VALUE}\n`);
   });
 });

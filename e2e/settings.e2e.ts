@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, navigateTo, openPreview, test, waitForPreview } from './support/preview';
+import { wipeData } from './support/user-actions';
 
 async function saveBlankProject(page: Page, name: string): Promise<void> {
   await navigateTo(page, '/sheets/new-project');
@@ -32,9 +33,8 @@ test('keeps the input when the paywall is closed', async ({ page }) => {
 });
 
 test('stays empty after a wipe and a reload', async ({ page }) => {
-  await openPreview(page, { hasSampleData: true, path: '/sheets/wipe-data' });
-  await page.getByLabel('Type WIPE to confirm').fill('WIPE');
-  await page.getByRole('button', { name: 'Wipe all data' }).click();
+  await openPreview(page, { hasSampleData: true });
+  await wipeData(page);
   await expect(page.getByText('No projects yet')).toBeVisible();
 
   await page.reload();

@@ -2,7 +2,8 @@ import type { Browser, Page } from '@playwright/test';
 
 import type { DevServer } from '../test/sync/dev-server';
 import { collectPageErrors, expect, navigateTo, openPreview } from './support/preview';
-import { setOnline, signIn, test, wipeData } from './support/sync';
+import { setOnline, signIn, test } from './support/sync';
+import { wipeData } from './support/user-actions';
 
 const EMAIL = 'dev@example.com';
 const MARKER_SECRET = 'marker-secret-7f3a91';

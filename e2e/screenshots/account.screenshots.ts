@@ -1,7 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 
 import { expect, navigateTo, openPreview, saveScreenshot } from '../support/preview';
-import { enterSentCode, requestCode, setOnline, signIn, test, wipeData } from '../support/sync';
+import { enterSentCode, requestCode, setOnline, signIn, test } from '../support/sync';
+import { wipeData } from '../support/user-actions';
 
 const EMAIL = 'dev@example.com';
 

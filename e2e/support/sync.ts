@@ -45,9 +45,3 @@ export function setOnline(page: Page, isOnline: boolean): Promise<void> {
     isOnline,
   );
 }
-
-export async function wipeData(page: Page): Promise<void> {
-  await navigateTo(page, '/sheets/wipe-data');
-  await page.getByRole('textbox', { name: 'Type WIPE to confirm' }).fill('WIPE');
-  await page.getByRole('button', { name: 'Wipe all data' }).click();
-}

@@ -11,6 +11,7 @@ import { createSyncApi } from '@/sync/sync-api';
 import type { SyncContext } from '@/sync/sync-run';
 
 import { createTestContext } from '../create-test-context';
+import { createTestStack } from '../create-test-stack';
 import { FakeConnection } from './fake-connection';
 import { FakeSyncServer } from './fake-sync-server';
 
@@ -56,6 +57,14 @@ export async function createDevicePair() {
   const deviceA = await createSignedInDevice(server);
   const deviceB = await createSignedInDevice(server);
   return { server, account: server.getAccount(TEST_EMAIL), deviceA, deviceB };
+}
+
+/** A device pair that has synced the records of `createTestStack`. */
+export async function createSharedStack() {
+  const pair = await createDevicePair();
+  const stack = await createTestStack(pair.deviceA.database);
+  await syncInOrder(pair.deviceA, pair.deviceB);
+  return { ...pair, ...stack };
 }
 
 export function syncDevice(device: SyncContext) {

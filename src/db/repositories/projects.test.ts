@@ -92,7 +92,7 @@ describe('deleteProject', () => {
     return { database, projectId };
   }
 
-  test('is summarized by what goes with it and what is unlinked', async () => {
+  test('is summarized by its deleted and unlinked records', async () => {
     const { database, projectId } = await createFilledProject();
 
     expect(await summarizeDeletion(database, 'project', projectId)).toEqual({

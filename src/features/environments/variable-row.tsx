@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { Variable } from '@/domain/records/variable';
 import { hasSecretValue } from '@/domain/variables/detect-secret';
-import type { VariableLocator } from '@/operations/variables/load-environments';
+import type { VariableLocator } from '@/operations/variables/load-variable-editor-data';
 import { Row, type BadgeProps } from '@/ui';
 
 import { ValuePreview } from './value-preview';

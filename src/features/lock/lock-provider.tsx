@@ -1,7 +1,8 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 
 import { useSettings } from '@/db/use-settings';
+import { useOnAppLeave } from '@/platform/app-state/use-on-app-leave';
 import { useDependencies } from '@/platform/dependencies-context';
 
 import { LockContext } from './lock-context';
@@ -10,7 +11,7 @@ import { createLockStore } from './lock-store';
 
 /** Locks when the user leaves the app or the unlocked screens. Mount it inside the router. */
 export function LockProvider({ children }: { children: ReactNode }) {
-  const { appPresence, authentication } = useDependencies();
+  const { authentication } = useDependencies();
   const [store] = useState(() => createLockStore(authentication));
   const settings = useSettings();
   const pathname = usePathname();
@@ -22,13 +23,7 @@ export function LockProvider({ children }: { children: ReactNode }) {
     if (previousScope !== null && previousScope !== scopeRef.current) store.getState().lock();
   }, [pathname, store]);
 
-  useEffect(
-    () =>
-      appPresence.subscribe((isPresent) => {
-        if (!isPresent) store.getState().lock();
-      }),
-    [appPresence, store],
-  );
+  useOnAppLeave(() => store.getState().lock());
 
   const value = useMemo(() => ({ store, settings }), [store, settings]);
   return <LockContext value={value}>{children}</LockContext>;

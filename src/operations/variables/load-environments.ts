@@ -1,8 +1,8 @@
-import { findEnvGroup, listEnvGroups } from '@/db/repositories/env-groups';
+import { listEnvGroups } from '@/db/repositories/env-groups';
 import { findEnvironment, listEnvironments } from '@/db/repositories/environments';
 import { findProjectService, listProjectServices } from '@/db/repositories/project-services';
 import { findProject } from '@/db/repositories/projects';
-import { findVariable, listVariables } from '@/db/repositories/variables';
+import { listVariables } from '@/db/repositories/variables';
 import type { SqlExecutor } from '@/db/sql-executor';
 import type { EnvGroup } from '@/domain/records/env-group';
 import type { Environment } from '@/domain/records/environment';
@@ -30,22 +30,6 @@ export interface EnvironmentDetail {
   services: ProjectService[];
   /** The project has another environment to compare with. */
   hasSiblings: boolean;
-}
-
-export interface VariableEditorData {
-  projectId: string;
-  environmentId: string | null;
-  variable: Variable | null;
-  environments: Environment[];
-  groups: EnvGroup[];
-}
-
-/** Identifies the variable to edit, or else where a new one starts. */
-export interface VariableLocator {
-  variableId?: string;
-  environmentId?: string;
-  envGroupId?: string;
-  projectServiceId?: string;
 }
 
 async function listEnvironmentContents(
@@ -104,26 +88,6 @@ export async function findEnvironmentDetail(
     environment: { ...environment, groups, variables },
     services: await listProjectServices(executor, { projectId: project.id }),
     hasSiblings: (await listEnvironments(executor, { projectId: project.id })).length > 1,
-  };
-}
-
-export async function findVariableEditorData(
-  executor: SqlExecutor,
-  { variableId, environmentId, projectServiceId }: VariableLocator,
-): Promise<VariableEditorData | null> {
-  const variable = variableId ? await findVariable(executor, variableId) : null;
-  const group = variable && (await findEnvGroup(executor, variable.envGroupId));
-  const ownerId = group?.environmentId ?? environmentId;
-  const environment = ownerId ? await findEnvironment(executor, ownerId) : null;
-  const service = projectServiceId ? await findProjectService(executor, projectServiceId) : null;
-  const projectId = (environment ?? service)?.projectId;
-  if (projectId === undefined || (variableId && !variable)) return null;
-  return {
-    projectId,
-    environmentId: environment?.id ?? null,
-    variable,
-    environments: await listEnvironments(executor, { projectId }),
-    groups: await listEnvGroups(executor, { projectId }),
   };
 }
 

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { Controller, useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 
 import { useDatabase } from '@/db/database-context';
 import { createPayment, updatePayment } from '@/db/repositories/payments';
 import { pickChangedFields } from '@/domain/records/changed-fields';
 import { PAYMENT_KINDS, type PaymentInput } from '@/domain/records/payment';
 import type { Plan } from '@/domain/records/plan';
-import { ProjectServiceField } from '@/features/services/project-service-field';
 import type { PaymentEditorData } from '@/operations/costs/load-editor-data';
 import { useDependencies } from '@/platform/dependencies-context';
 import { DateRow, FormSheet, Section, SegmentedControl, showToast, TextField } from '@/ui';
@@ -15,6 +14,7 @@ import { DateRow, FormSheet, Section, SegmentedControl, showToast, TextField } f
 import { KIND_LABELS } from '../cost-labels';
 import type { PaymentEditorParams } from '../cost-routes';
 import { AmountField } from '../forms/amount-field';
+import { ServiceField } from '../forms/service-field';
 import { useToday } from '../use-today';
 import { DeletePaymentSection } from './delete-payment-section';
 import { PaymentEffectNotice } from './payment-effect-notice';
@@ -125,18 +125,11 @@ export function PaymentEditor({
         {plans.length > 0 && (
           <PlanField data={data} plan={plan} today={today} onChange={changePlan} />
         )}
-        <Controller
+        <ServiceField
           control={control}
           name="projectServiceId"
-          render={({ field, fieldState }) => (
-            <ProjectServiceField
-              projectId={params.projectId}
-              value={field.value || null}
-              onChange={(id) => field.onChange(id ?? '')}
-              error={fieldState.error?.message}
-              isReadOnly={plan !== undefined}
-            />
-          )}
+          projectId={params.projectId}
+          isReadOnly={plan !== undefined}
         />
         <DateRow
           label="Date"

@@ -8,7 +8,6 @@ import { getLaterDate } from '@/domain/dates/calendar-date';
 import { pickChangedFields } from '@/domain/records/changed-fields';
 import { PLAN_PERIODS, type PlanInput, type PlanPeriod } from '@/domain/records/plan';
 import { getDefaultRemindDays } from '@/domain/spend/plan-reminders';
-import { ProjectServiceField } from '@/features/services/project-service-field';
 import type { PlanEditorData } from '@/operations/costs/load-editor-data';
 import { useDependencies } from '@/platform/dependencies-context';
 import {
@@ -24,6 +23,7 @@ import {
 import { PERIOD_LABELS } from '../cost-labels';
 import type { PlanEditorParams } from '../cost-routes';
 import { AmountField } from '../forms/amount-field';
+import { ServiceField } from '../forms/service-field';
 import { useToday } from '../use-today';
 import { PlanActionsSection } from './plan-actions-section';
 import { createPlanFormSchema, createPlanFormValues } from './plan-form';
@@ -103,18 +103,7 @@ export function PlanEditor({ data, params }: { data: PlanEditorData; params: Pla
       )}
       {plan && <NewPriceSection form={form} context={context} plan={plan} />}
       <Section>
-        <Controller
-          control={control}
-          name="projectServiceId"
-          render={({ field, fieldState }) => (
-            <ProjectServiceField
-              projectId={params.projectId}
-              value={field.value || null}
-              onChange={(id) => field.onChange(id ?? '')}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <ServiceField control={control} name="projectServiceId" projectId={params.projectId} />
         <TextField control={control} name="name" label="Name" placeholder="Optional, like Pro" />
       </Section>
       <Section>

@@ -1,11 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import type { Variable } from '@/domain/records/variable';
 import { isLikelySecret } from '@/domain/variables/detect-secret';
 import { useCaptureProtection } from '@/features/lock/use-capture-protection';
 import { useRequestUnlock } from '@/features/lock/use-request-unlock';
-import { useDependencies } from '@/platform/dependencies-context';
+import { useOnAppLeave } from '@/platform/app-state/use-on-app-leave';
 import { Row, Section, showErrorToast, SwitchRow, TextField, useEditorAction } from '@/ui';
 
 import { CredentialPicker } from './credential-picker';
@@ -31,7 +31,6 @@ export function ValueSection({ form, savedVariable }: ValueSectionProps) {
     name: ['key', 'value', 'encryptionChoice', 'credentialId'],
   });
   const { isDirty } = useFormState({ control });
-  const { appPresence } = useDependencies();
   const requestUnlock = useRequestUnlock();
   const runEditorAction = useEditorAction();
   const [isPicking, setIsPicking] = useState(false);
@@ -40,7 +39,7 @@ export function ValueSection({ form, savedVariable }: ValueSectionProps) {
   const looksSecret = isLikelySecret({ key, value });
   useCaptureProtection(isPicking || isEncrypted || looksSecret);
   // Leaving the app ends the unlock that opened the picker.
-  useEffect(() => appPresence.subscribe(() => setIsPicking(false)), [appPresence]);
+  useOnAppLeave(() => setIsPicking(false));
 
   function openPicker() {
     requestUnlock('Unlock to choose a credential').then(setIsPicking, showErrorToast);

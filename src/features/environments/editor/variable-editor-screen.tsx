@@ -9,20 +9,21 @@ import { pickChangedFields } from '@/domain/records/changed-fields';
 import { usePaywall } from '@/features/billing/use-paywall';
 import { useOperationContext } from '@/operations/operation-context';
 import {
-  findVariableEditorData,
+  loadVariableEditorData,
   type VariableEditorData,
   type VariableLocator,
-} from '@/operations/variables/load-environments';
+} from '@/operations/variables/load-variable-editor-data';
 import { saveVariable } from '@/operations/variables/save-variable';
 import { Banner, DeleteRow, FormSheet, QueryScreen, Section, type SaveResult } from '@/ui';
 
-import { KeySection, PlacementSection } from './form-sections';
+import { KeySection } from './key-section';
+import { PlacementSection } from './placement-section';
 import { useChooseContent } from './use-choose-content';
 import { ValueSection } from './value-section';
 import { variableFormSchema, type VariableFormValues } from './variable-form';
 
 export function VariableEditorScreen(locator: VariableLocator) {
-  const query = useQuery(findVariableEditorData, locator);
+  const query = useQuery(loadVariableEditorData, locator);
   return (
     <QueryScreen query={query} recordName={locator.variableId ? 'variable' : 'environment'} isSheet>
       {(data) => <VariableEditor data={data} locator={locator} />}

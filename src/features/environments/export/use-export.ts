@@ -5,12 +5,13 @@ import { useRequestUnlock } from '@/features/lock/use-request-unlock';
 import { exportDotenv, type ExportResult } from '@/operations/dotenv/export-dotenv';
 import { readExportTarget } from '@/operations/dotenv/export-target';
 import { useOperationContext } from '@/operations/operation-context';
+import { useOnAppLeave } from '@/platform/app-state/use-on-app-leave';
 import { useCloseScreen, useSave } from '@/ui';
 
 /** Runs exports for one sheet. One unlock lasts until the user leaves the app. */
 export function useExport(projectId: string) {
   const context = useOperationContext();
-  const { appPresence, preferences } = context.dependencies;
+  const { preferences } = context.dependencies;
   const requestUnlock = useRequestUnlock();
   const closeScreen = useCloseScreen();
   const { runSave, isSaving: isExporting, errorMessage } = useSave();
@@ -18,13 +19,9 @@ export function useExport(projectId: string) {
   const [target, setTarget] = useState<DotenvTarget | null>(null);
   const [result, setResult] = useState<ExportResult | null>(null);
 
-  useEffect(
-    () =>
-      appPresence.subscribe(() => {
-        isUnlocked.current = false;
-      }),
-    [appPresence],
-  );
+  useOnAppLeave(() => {
+    isUnlocked.current = false;
+  });
   useEffect(() => {
     // When the preference cannot be read, the sheet asks again.
     readExportTarget(preferences, projectId).then(setTarget, () => setTarget(null));
