@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listPayments } from '@/db/repositories/payments';
-import { deleteProjectService } from '@/db/repositories/project-services';
+import { attachServices, deleteProjectService } from '@/db/repositories/project-services';
 import { importBill } from '@/operations/bills/import-bill';
 
 import { buildFocusCsv, buildSheet, parseValidBill } from '../../../test/bill-fixtures';
@@ -54,6 +54,16 @@ test('asks for the service and the plan when opened from Costs', async () => {
   await pressButton('Import');
 
   expect(await findTotal('$62.00')).toBeOnTheScreen();
+});
+
+test("preselects the only service of the bill's provider", async () => {
+  const { context, database, projectId } = await createCostsContext();
+  await attachServices(database, projectId, ['digitalocean']);
+  await renderApp({ context, path: '/sheets/import-bill' });
+
+  await chooseFile(context, 'start,USD\n2026-12-01,$5.00');
+
+  expect(await screen.findByRole('button', { name: 'Service: DigitalOcean' })).toBeOnTheScreen();
 });
 
 test('shows a month below zero as skipped', async () => {

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
-import { findProjectService } from '@/db/repositories/project-services';
+import { findProjectService, listProjectServices } from '@/db/repositories/project-services';
 import { useQuery } from '@/db/use-query';
+import type { Bill } from '@/domain/cost-import/bill';
+import type { ProjectService } from '@/domain/records/project-service';
 import { MAX_BILL_MEGABYTES } from '@/operations/bills/read-bill';
 import { Button, EmptyState, QueryScreen, Sheet } from '@/ui';
 
@@ -34,6 +36,8 @@ function ServiceImportSteps({ projectServiceId }: { projectServiceId: string }) 
 function ImportSteps(params: ImportBillParams) {
   const { state, isPicking, pickFile, rereadFile, resetReader } = useBillReader();
   const [projectServiceId, setProjectServiceId] = useState(params.projectServiceId ?? null);
+  const servicesQuery = useQuery(listProjectServices, { projectId: params.projectId });
+  const services = servicesQuery.status === 'success' ? servicesQuery.data : [];
   const pickLabel = state.status === 'idle' ? 'Choose a CSV file' : 'Choose another file';
   const pickButton = <Button label={pickLabel} isBusy={isPicking} onPress={pickFile} />;
 
@@ -75,11 +79,19 @@ function ImportSteps(params: ImportBillParams) {
           bill={state.bill}
           fileName={state.file.name}
           projectId={params.projectId}
-          projectServiceId={projectServiceId}
+          projectServiceId={projectServiceId ?? findProviderServiceId(services, state.bill)}
           onChangeService={setProjectServiceId}
           onChangeCurrency={(currency) => rereadFile(state.file, currency)}
           onStartOver={resetReader}
         />
       );
   }
+}
+
+/** Returns null unless exactly one of `services` is the bill's provider. */
+function findProviderServiceId(services: readonly ProjectService[], { formatId }: Bill) {
+  const [match, otherMatch] = services.filter(
+    ({ catalogServiceId }) => catalogServiceId === formatId,
+  );
+  return match && !otherMatch ? match.id : null;
 }

@@ -1,5 +1,6 @@
 import type { BillOptions } from '@/domain/cost-import/bill';
 import { parseCostCsvInSteps, type ParsedCostCsv } from '@/domain/cost-import/parse-cost-csv';
+import { yieldToEventLoop } from '@/platform/yield-to-event-loop';
 
 export const MAX_BILL_MEGABYTES = 25;
 export const MAX_BILL_BYTE_COUNT = MAX_BILL_MEGABYTES * 1024 * 1024;
@@ -29,8 +30,4 @@ export async function readBill(
     await yieldToEventLoop();
   }
   return null;
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
