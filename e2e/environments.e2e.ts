@@ -38,3 +38,19 @@ test('an environment of 2,000 variables renders only the visible rows', async ({
   await expect(page.getByText('Invoicely · 2000 variables')).toBeVisible();
   expect(await page.getByRole('button', { name: /^VAR_/ }).count()).toBeLessThan(100);
 });
+
+test('a variable opened from search is scrolled into view', async ({ page }) => {
+  await importFile(
+    page,
+    Array.from({ length: 200 }, (_, index) => `VAR_${index + 100}=1`).join('\n'),
+  );
+  await expect(page.getByText('Invoicely · 200 variables')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.getByRole('searchbox', { name: 'Search', exact: true }).fill('VAR_250');
+  await page.getByRole('button', { name: /^VAR_250/ }).click();
+
+  await expect(page).toHaveURL(/highlightedVariableId/);
+  await expect(page.getByRole('button', { name: /^VAR_250 1/ })).toBeInViewport({ ratio: 1 });
+});

@@ -70,6 +70,8 @@ test('environment', async ({ page }) => {
   await pressButton(page, 'Clear search');
 
   await addVariable(page, 'LOG_LEVEL', 'debug');
+  await addVariable(page, 'RESEND_API_KEY', 're_example');
+  await expect(page.getByText('2 conflicts')).toBeVisible();
   await saveScreenshot(page, 'environment-conflict');
   await pressButton(page, 'Resolve');
   await saveScreenshot(page, 'environment-resolve');

@@ -7,6 +7,7 @@ export { SegmentedControl } from './controls/segmented-control';
 export { Banner } from './feedback/banner';
 export { useAlert, useConfirm } from './feedback/dialogs';
 export { QueryRow } from './feedback/query-row';
+export { QuerySection } from './feedback/query-section';
 export { QueryView } from './feedback/query-view';
 export { SkeletonBlock, SkeletonRows } from './feedback/skeleton';
 export { EmptyState, ErrorState, NoResultsState, StateIcon } from './feedback/states';

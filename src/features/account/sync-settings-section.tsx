@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useQuery } from '@/db/use-query';
 import { useDependencies } from '@/platform/dependencies-context';
 import { loadSyncSummary, type SyncSummary } from '@/sync/load-sync-summary';
-import { QueryView, Row, Section, showErrorToast, SwitchRow } from '@/ui';
+import { QueryRow, Row, Section, showErrorToast, SwitchRow } from '@/ui';
 
 import { PendingWipeBanners } from './pending-wipe-banners';
 import { useSyncEngine, useSyncSnapshot } from './sync-context';
@@ -17,7 +17,9 @@ export function SyncSettingsSection() {
         title="Sync"
         footer="The sync server can read everything you store except credential values."
       >
-        <QueryView query={summary}>{(data) => <SyncRows summary={data} />}</QueryView>
+        <QueryRow title="Cloud sync" query={summary}>
+          {(data) => <SyncRows summary={data} />}
+        </QueryRow>
       </Section>
       <PendingWipeBanners />
     </>

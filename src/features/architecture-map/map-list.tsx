@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { MapConnection, MapInstance } from '@/domain/architecture-map/architecture-map';
 import type { MapTarget } from '@/domain/architecture-map/hit-test';
 import type { MapLayout } from '@/domain/architecture-map/layout-map';
+import { getEnvironmentTitle } from '@/features/environments/environment-appearance';
 import { GroupedList, IconTile, Row, sizes, type ListSection } from '@/ui';
 
 import { listInstanceDetails } from './describe-map';
@@ -44,7 +45,7 @@ function listSections({ columns, nodes, arrows }: MapLayout): ListSection<MapIte
   return [
     ...[...titlesById].map(([environmentId, title]) => ({
       key: environmentId,
-      title,
+      title: getEnvironmentTitle(title),
       items: nodes
         .filter(({ instance }) => instance.environmentId === environmentId)
         .map(({ instance }) => ({ id: instance.id, instance })),

@@ -6,7 +6,7 @@ import type { TotalsByCurrency } from '@/domain/money/money';
 import { getLast30DaysRange } from '@/domain/spend/spend-ranges';
 import { loadProjectSpend } from '@/operations/costs/load-project-spend';
 import { useDependencies } from '@/platform/dependencies-context';
-import { QueryView, Row, Section } from '@/ui';
+import { QuerySection, Row, Section } from '@/ui';
 
 import { getChargesRoute } from './cost-routes';
 import { useAddCostItems } from './use-add-cost-items';
@@ -24,7 +24,7 @@ export function ProjectCostsSection({ projectId }: { projectId: string }) {
   const formatSpend = (totals: TotalsByCurrency) => formatTotals(totals, locale) || 'None';
 
   return (
-    <QueryView query={query}>
+    <QuerySection title="Costs" query={query}>
       {({ monthlySpend, last30DaysTotals }) => {
         const plansText = formatTotals(monthlySpend.plansByCurrency, locale);
         const usageText = formatTotals(monthlySpend.usageByCurrency, locale);
@@ -58,6 +58,6 @@ export function ProjectCostsSection({ projectId }: { projectId: string }) {
           </Section>
         );
       }}
-    </QueryView>
+    </QuerySection>
   );
 }

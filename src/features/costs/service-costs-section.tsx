@@ -7,7 +7,7 @@ import { hasEndedBefore } from '@/domain/spend/occurrences';
 import { getPlanAmount } from '@/domain/spend/plan-prices';
 import { getImportBillRoute } from '@/features/bills/bill-routes';
 import { loadServiceCosts, type ServiceCosts } from '@/operations/costs/load-service-costs';
-import { QueryView, Row, Section, Text } from '@/ui';
+import { QuerySection, Row, Section, Text } from '@/ui';
 
 import { getPlanName, KIND_LABELS, PERIOD_LABELS } from './cost-labels';
 import { getChargesRoute, getPaymentEditorRoute, getPlanEditorRoute } from './cost-routes';
@@ -26,14 +26,14 @@ export function ServiceCostsSection({ projectServiceId }: { projectServiceId: st
   const today = useToday();
   const query = useQuery(loadServiceCosts, projectServiceId, today);
   return (
-    <QueryView query={query}>
+    <QuerySection title="Plans" query={query}>
       {(costs) => (
         <>
           <PlansSection projectServiceId={projectServiceId} costs={costs} today={today} />
           <PaymentsSection projectServiceId={projectServiceId} costs={costs} today={today} />
         </>
       )}
-    </QueryView>
+    </QuerySection>
   );
 }
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { useQuery } from '@/db/use-query';
 import { createCredentialFilter, listTags } from '@/domain/credentials/filter-credentials';
+import { ServicesIllustration } from '@/features/catalog/services-illustration';
 import { useToday } from '@/features/costs/use-today';
 import { CredentialGate } from '@/features/lock/credential-gate';
 import { RemindersBanner } from '@/features/reminders/reminders-banner';
@@ -14,6 +15,8 @@ import { ChipRail, EmptyState, ListScreen, NoResultsState, QueryView, SearchFiel
 
 import { CredentialRow } from './credential-row';
 import { buildCredentialSections } from './credential-sections';
+
+const ILLUSTRATION_SERVICE_IDS = ['github', 'claude', 'stripe', 'twilio', 'cloudflare', 'docker'];
 
 const SETTINGS_BY_TAB = {
   credentials: { titleStyle: 'large', basePath: '/credentials' },
@@ -124,7 +127,7 @@ function NoCredentialsState({ onAdd }: { onAdd: () => void }) {
     <>
       <RemindersBanner hasReminders={false} />
       <EmptyState
-        icon="key"
+        illustration={<ServicesIllustration icon="key" serviceIds={ILLUSTRATION_SERVICE_IDS} />}
         title="No credentials yet"
         message="Keep API keys, tokens and passwords here, encrypted on this device."
         action={{ label: 'Add a credential', onPress: onAdd }}

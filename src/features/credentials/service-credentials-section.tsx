@@ -6,7 +6,7 @@ import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
 import { formatCount } from '@/domain/format-count';
 import { useToday } from '@/features/costs/use-today';
-import { QueryView, Row, Section, SkeletonRows } from '@/ui';
+import { QuerySection, Row, Section } from '@/ui';
 
 import { getExpiryBadge } from './expiry-badge';
 
@@ -36,7 +36,7 @@ export function ServiceCredentialsSection({ projectServiceId }: { projectService
   }
 
   return (
-    <QueryView query={query} skeleton={<SkeletonRows rowCount={1} />}>
+    <QuerySection title="Credentials" query={query}>
       {({ isLockOn, totalCount, visibleCredentials }) => (
         <Section
           title="Credentials"
@@ -69,6 +69,6 @@ export function ServiceCredentialsSection({ projectServiceId }: { projectService
           )}
         </Section>
       )}
-    </QueryView>
+    </QuerySection>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDatabase } from '@/db/database-context';
 import { createEnvironment } from '@/db/repositories/environments';
@@ -12,11 +12,12 @@ import {
 } from '@/operations/variables/load-environments';
 import {
   PressableScale,
-  QueryView,
+  QuerySection,
   Row,
   RowFrame,
   Section,
   sizes,
+  spacing,
   Text,
   type BadgeProps,
 } from '@/ui';
@@ -56,7 +57,7 @@ export function ProjectEnvironmentsSection({ projectId }: { projectId: string })
   };
 
   return (
-    <QueryView query={query}>
+    <QuerySection title="Environments" query={query}>
       {(environments) => (
         <>
           <Section
@@ -67,22 +68,24 @@ export function ProjectEnvironmentsSection({ projectId }: { projectId: string })
               <EnvironmentRow key={environment.id} environment={environment} />
             ))}
             <RowFrame>
-              <PressableScale
-                aria-label="Add environment"
-                style={[styles.action, styles.mainAction]}
-                onPress={() => setOpenSheet('create')}
-              >
-                <Text color="accent">Add environment</Text>
-              </PressableScale>
-              {environments.length > 1 && (
+              <View style={styles.actions}>
                 <PressableScale
-                  aria-label="Reorder environments"
-                  style={styles.action}
-                  onPress={() => setOpenSheet('reorder')}
+                  aria-label="Add environment"
+                  style={[styles.action, styles.mainAction]}
+                  onPress={() => setOpenSheet('create')}
                 >
-                  <Text color="accent">Reorder</Text>
+                  <Text color="accent">Add environment</Text>
                 </PressableScale>
-              )}
+                {environments.length > 1 && (
+                  <PressableScale
+                    aria-label="Reorder environments"
+                    style={styles.action}
+                    onPress={() => setOpenSheet('reorder')}
+                  >
+                    <Text color="accent">Reorder</Text>
+                  </PressableScale>
+                )}
+              </View>
             </RowFrame>
           </Section>
           {openSheet === 'create' && (
@@ -98,11 +101,18 @@ export function ProjectEnvironmentsSection({ projectId }: { projectId: string })
           )}
         </>
       )}
-    </QueryView>
+    </QuerySection>
   );
 }
 
 const styles = StyleSheet.create({
   action: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  mainAction: { flex: 1 },
+  mainAction: { flexGrow: 1 },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useQuery } from '@/db/use-query';
 import { listServiceEnvironments } from '@/operations/variables/load-environments';
-import { QueryView, Row, Section, Text } from '@/ui';
+import { QuerySection, Row, Section, Text } from '@/ui';
 
 import { openVariableEditor, VariableRow } from './variable-row';
 
@@ -22,7 +22,7 @@ export function ServiceVariablesSection(props: ServiceVariablesSectionProps) {
   const addVariable = () => openVariableEditor({ projectServiceId });
 
   return (
-    <QueryView query={query}>
+    <QuerySection title="Variables" query={query}>
       {(environments) => {
         const allRows = environments.flatMap(({ name, variables }) =>
           variables.map((variable) => ({ variable, environmentName: name })),
@@ -68,7 +68,7 @@ export function ServiceVariablesSection(props: ServiceVariablesSectionProps) {
           </Section>
         );
       }}
-    </QueryView>
+    </QuerySection>
   );
 }
 

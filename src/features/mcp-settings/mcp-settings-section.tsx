@@ -5,7 +5,7 @@ import { getSettings } from '@/db/repositories/settings';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
 import { useOpenSystemSettings } from '@/features/settings/use-open-system-settings';
-import { QueryView, Row, Section, SkeletonRows, SwitchRow } from '@/ui';
+import { QuerySection, Row, Section, SwitchRow } from '@/ui';
 
 import { useServerStatus } from './mcp-provider';
 import { ServerStatusLine } from './server-status-line';
@@ -31,7 +31,7 @@ export function McpSettingsSection() {
   const { setServerEnabled, setCredentialAccess } = useAssistantSettings();
 
   return (
-    <QueryView query={query} skeleton={<SkeletonRows rowCount={4} />}>
+    <QuerySection title="Assistant" query={query}>
       {({ settings, clientCount }) => (
         <Section title="Assistant" footer={isOn ? `${RUNNING_NOTE} ${ACCESS_NOTE}` : ACCESS_NOTE}>
           <SwitchRow
@@ -74,6 +74,6 @@ export function McpSettingsSection() {
           />
         </Section>
       )}
-    </QueryView>
+    </QuerySection>
   );
 }

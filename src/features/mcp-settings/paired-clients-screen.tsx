@@ -56,7 +56,7 @@ export function PairedClientsScreen() {
           title={client.label}
           subtitle={`Last seen ${formatTimeAgo(client.lastSeenAt, now)}`}
           icon="laptop"
-          trailing={
+          value={
             <Button
               label="Revoke"
               accessibilityLabel={`Revoke ${client.label}`}

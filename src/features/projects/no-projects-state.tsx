@@ -1,37 +1,13 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { findBuiltInService } from '@/domain/catalog/catalog';
 import { PROJECT_TEMPLATE_IDS } from '@/domain/catalog/project-templates';
 import { useSyncSnapshot } from '@/features/account/sync-context';
-import { ServiceLogo } from '@/features/catalog/service-logo';
+import { ServicesIllustration } from '@/features/catalog/services-illustration';
 import { useDependencies } from '@/platform/dependencies-context';
-import { Button, EmptyState, spacing, StateIcon } from '@/ui';
+import { Button, EmptyState, spacing } from '@/ui';
 
-const LOGO_POSITIONS = [
-  { serviceId: 'stripe', size: 40, left: 44, top: 0 },
-  { serviceId: 'supabase', size: 42, left: 172, top: 6 },
-  { serviceId: 'postgresql', size: 44, left: 0, top: 60 },
-  { serviceId: 'cloudflare', size: 40, left: 218, top: 70 },
-  { serviceId: 'go', size: 36, left: 38, top: 128 },
-  { serviceId: 'redis', size: 36, left: 178, top: 134 },
-];
-
-function StackIllustration() {
-  return (
-    <View style={styles.illustration}>
-      <StateIcon icon="layers" />
-      {LOGO_POSITIONS.map(({ serviceId, size, left, top }) => {
-        const service = findBuiltInService(serviceId);
-        return (
-          <View key={serviceId} style={[styles.logo, { left, top }]}>
-            {service && <ServiceLogo service={service} size={size} />}
-          </View>
-        );
-      })}
-    </View>
-  );
-}
+const SERVICE_IDS = ['stripe', 'supabase', 'postgresql', 'cloudflare', 'go', 'redis'];
 
 /** The ways to bring in data from another device. */
 function ExistingDataButtons() {
@@ -64,7 +40,7 @@ export function NoProjectsState() {
   return (
     <View>
       <EmptyState
-        illustration={<StackIllustration />}
+        illustration={<ServicesIllustration icon="layers" serviceIds={SERVICE_IDS} />}
         title="No projects yet"
         message="Keep each project’s services, secrets and monthly spend in one place."
         action={{
@@ -80,12 +56,10 @@ export function NoProjectsState() {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: 258, height: 170, alignItems: 'center', justifyContent: 'center' },
   existingData: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     marginTop: spacing.sm,
   },
-  logo: { position: 'absolute' },
 });

@@ -11,6 +11,8 @@ import { Card, PressableScale, sizes, spacing, Text, useIsLargeText } from '@/ui
 import { ProjectAvatar } from './project-avatar';
 
 const MAX_LOGO_COUNT = 5;
+/** A longer amount would leave the name too little room beside it. */
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   const { project, services, monthlyTotals } = summary;
@@ -18,6 +20,20 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
   const isLargeText = useIsLargeText();
   const { locale } = useDependencies().localization;
   const spend = formatTotals(monthlyTotals, locale, '\n');
+  const isSpendBelow =
+    isLargeText || spend.split('\n').some(({ length }) => length > MAX_INLINE_AMOUNT_LENGTH);
+  const spendView = (
+    <View style={isSpendBelow ? styles.spendBelow : styles.spend}>
+      {spend !== '' && (
+        <Text variant="headline" isTabular style={!isSpendBelow && styles.amount}>
+          {spend}
+        </Text>
+      )}
+      <Text variant="footnote" color="secondaryText">
+        {spend === '' ? 'No costs' : 'per month'}
+      </Text>
+    </View>
+  );
 
   return (
     <PressableScale
@@ -25,7 +41,7 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
       onPress={() => router.navigate(`/projects/${project.id}`)}
     >
       <Card isPadded>
-        <View style={isLargeText ? styles.stackedLine : styles.line}>
+        <View style={styles.line}>
           <ProjectAvatar project={project} size={sizes.cardLogo} />
           <View style={styles.titles}>
             <Text variant="headline" numberOfLines={2}>
@@ -37,17 +53,9 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
               </Text>
             )}
           </View>
-          <View style={!isLargeText && styles.spend}>
-            {spend !== '' && (
-              <Text variant="headline" isTabular style={!isLargeText && styles.amount}>
-                {spend}
-              </Text>
-            )}
-            <Text variant="footnote" color="secondaryText">
-              {spend === '' ? 'No costs' : 'per month'}
-            </Text>
-          </View>
+          {!isSpendBelow && spendView}
         </View>
+        {isSpendBelow && spendView}
         <View style={styles.footer}>
           {services.length > 0 && (
             <View aria-hidden style={styles.logos}>
@@ -67,9 +75,14 @@ export function ProjectCard({ summary }: { summary: ProjectSummary }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stackedLine: { gap: spacing.sm },
   titles: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
   spend: { alignItems: 'flex-end', gap: spacing.xxs },
+  spendBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   amount: { textAlign: 'right' },
   footer: {
     flexDirection: 'row',

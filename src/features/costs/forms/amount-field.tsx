@@ -7,7 +7,8 @@ import { Chip, FieldError, Input, PickerSheet, sizes, spacing, Text, useIsLargeT
 
 import { listCurrencyOptions } from './currency-options';
 
-const MAX_DISPLAY_LENGTH = 10;
+import { selectAmountVariant } from '../select-amount-variant';
+
 const MAX_AMOUNT_LENGTH = 24;
 
 interface AmountFieldProps {
@@ -39,8 +40,7 @@ export function AmountField(props: AmountFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const symbol = getCurrencySymbol(currency, locale);
   const placeholder = formatAmountInput(0, currency, locale);
-  const isLong = symbol.length + amountText.length > MAX_DISPLAY_LENGTH;
-  const variant = isLong || isLargeText ? 'heading' : 'display';
+  const variant = selectAmountVariant(symbol + amountText, isLargeText, 'display');
 
   function openPicker() {
     Keyboard.dismiss();

@@ -19,10 +19,9 @@ import {
   type ColorName,
 } from '@/ui';
 
+import { selectAmountVariant } from '../select-amount-variant';
 import type { CostSelection } from './cost-selection';
 import { MonthChart } from './month-chart';
-
-const MAX_LARGE_TOTAL_LENGTH = 12;
 
 interface TotalCardProps {
   report: CostReport;
@@ -39,7 +38,7 @@ function LegendItem({ color, text }: { color: ColorName; text: string }) {
   return (
     <View style={styles.legendItem}>
       <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-      <Text variant="footnote" color="secondaryText" isTabular>
+      <Text variant="footnote" color="secondaryText" isTabular style={styles.legendText}>
         {text}
       </Text>
     </View>
@@ -64,9 +63,7 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
           </Text>
           <Text
             aria-label={`Total: ${totalText}`}
-            variant={
-              isLargeText || totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'heading' : 'largeTitle'
-            }
+            variant={selectAmountVariant(totalText, isLargeText, 'largeTitle')}
             isTabular
           >
             {totalText}
@@ -122,6 +119,12 @@ export function TotalCard({ report, range, month, currency, onChange }: TotalCar
 const styles = StyleSheet.create({
   summary: { gap: spacing.xxs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  legendText: { flexShrink: 1 },
+  legendItem: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + spacing.xxs,
+  },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 });

@@ -11,7 +11,7 @@ export function PlanReminderSection({ form }: { form: PlanForm }) {
   const footer =
     permission === 'denied'
       ? 'Notifications are off for Stacktally. Allow them in Settings to get this reminder.'
-      : 'The reminder arrives at 09:00.';
+      : 'The reminder arrives at 9 in the morning.';
 
   function toggleReminder(isOn: boolean) {
     form.setValue('hasReminder', isOn, { shouldDirty: true });

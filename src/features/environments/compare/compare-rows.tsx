@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Variable } from '@/domain/records/variable';
 import type { VariablePair } from '@/domain/variables/compare-variables';
-import { Menu, Row, sizes, spacing, SystemIcon, Text, type MenuItem } from '@/ui';
+import { Menu, Row, sizes, spacing, SystemIcon, Text, useIsLargeText, type MenuItem } from '@/ui';
 
 import { ValuePreview } from '../value-preview';
 
@@ -57,12 +57,18 @@ function LabeledValue({
   environmentName: string;
   variable: Variable;
 }) {
+  const isInline = !useIsLargeText();
   return (
-    <View style={styles.labeledValue}>
-      <Text variant="footnote" color="secondaryText" numberOfLines={1} style={styles.label}>
+    <View style={isInline && styles.labeledValue}>
+      <Text
+        variant="footnote"
+        color="secondaryText"
+        numberOfLines={1}
+        style={isInline && styles.label}
+      >
         {environmentName}
       </Text>
-      <View style={styles.value}>
+      <View style={isInline && styles.value}>
         <ValuePreview variable={variable} />
       </View>
     </View>
