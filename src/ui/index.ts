@@ -38,6 +38,8 @@ export { playResultHaptic, playSelectionHaptic } from './primitives/haptics';
 export { IconButton } from './primitives/icon-button';
 export type { IconName } from './primitives/icon-symbols';
 export { IconTile } from './primitives/icon-tile';
+export { Dot } from './primitives/dot';
+export { Meter } from './primitives/meter';
 export { PressableScale } from './primitives/pressable-scale';
 export { SystemIcon } from './primitives/system-icon';
 export { Text } from './primitives/text';

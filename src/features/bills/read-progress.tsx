@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, radii, spacing, Text, useColors } from '@/ui';
+import { EmptyState, Meter, spacing, Text } from '@/ui';
 
 const TRACK_WIDTH = 240;
 
 export function ReadProgress({ fileName, percent }: { fileName: string; percent: number }) {
-  const colors = useColors();
   return (
     <View>
       <EmptyState icon="receipt" title="Adding up your bill" message={fileName} />
@@ -18,9 +17,7 @@ export function ReadProgress({ fileName, percent }: { fileName: string; percent:
         aria-valuenow={percent}
         style={styles.progress}
       >
-        <View style={[styles.track, { backgroundColor: colors.fill }]}>
-          <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
-        </View>
+        <Meter fraction={percent / 100} />
         <Text variant="footnote" color="secondaryText" isTabular>
           {percent}%
         </Text>
@@ -30,7 +27,5 @@ export function ReadProgress({ fileName, percent }: { fileName: string; percent:
 }
 
 const styles = StyleSheet.create({
-  progress: { alignItems: 'center', gap: spacing.sm },
-  track: { width: TRACK_WIDTH, height: spacing.sm, borderRadius: radii.pill, overflow: 'hidden' },
-  bar: { height: '100%', borderRadius: radii.pill },
+  progress: { width: TRACK_WIDTH, alignSelf: 'center', alignItems: 'center', gap: spacing.sm },
 });

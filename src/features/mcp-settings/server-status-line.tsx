@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatAddress } from '@/mcp/http/http-server';
-import { radii, spacing, Text, useColors, type ColorName } from '@/ui';
+import { Dot, spacing, Text, useColors, type ColorName } from '@/ui';
 
 import type { DisplayedStatus } from './mcp-provider';
 import { SERVER_PROBLEMS } from './server-problems';
@@ -21,7 +21,7 @@ export function ServerStatusLine({ status }: { status: EnabledStatus }) {
   const isRunning = status.state === 'running';
   return (
     <View style={styles.line}>
-      <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />
+      <Dot color={colors[dotColor]} />
       <Text
         variant="footnote"
         color="secondaryText"
@@ -38,6 +38,5 @@ export function ServerStatusLine({ status }: { status: EnabledStatus }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
-  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
   text: { flexShrink: 1 },
 });

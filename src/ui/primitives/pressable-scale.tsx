@@ -22,7 +22,8 @@ interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'>
 /** A button that shrinks and dims while pressed. Reanimated skips the spring under Reduce Motion. */
 export function PressableScale({ style, disabled, ...pressableProps }: PressableScaleProps) {
   const pressProgress = useSharedValue(0);
-  const restingOpacity = disabled ? opacities.disabled : 1;
+  // A busy button ignores presses too, but its label and spinner stay legible.
+  const restingOpacity = disabled && !pressableProps['aria-busy'] ? opacities.disabled : 1;
   const pressStyle = useAnimatedStyle(() => ({
     opacity: interpolate(pressProgress.get(), [0, 1], [restingOpacity, opacities.pressed]),
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, motion.pressedScale]) }],

@@ -9,16 +9,16 @@ import {
   getEnvironmentAppearance,
   getEnvironmentTitle,
 } from '@/features/environments/environment-appearance';
-import { radii, sizes, spacing, SystemIcon, tileColors, useColors } from '@/ui';
+import { Dot, radii, sizes, spacing, SystemIcon, tileColors, useColors } from '@/ui';
 
 import { InstanceCard } from './instance-card';
 import { getRectStyle, MapText } from './map-text';
 
 function ColumnHeader({ column: { environment, rect } }: { column: MapColumn }) {
-  const backgroundColor = tileColors[getEnvironmentAppearance(environment.name).iconColor];
+  const dotColor = tileColors[getEnvironmentAppearance(environment.name).iconColor];
   return (
     <View style={[styles.header, getRectStyle({ ...rect, height: COLUMN_HEADER_HEIGHT })]}>
-      <View style={[styles.dot, { backgroundColor }]} />
+      <Dot color={dotColor} />
       <MapText variant="label" isBold style={styles.title}>
         {getEnvironmentTitle(environment.name)}
       </MapText>
@@ -98,7 +98,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
   title: { flex: 1 },
   placeholder: {
     flexDirection: 'row',

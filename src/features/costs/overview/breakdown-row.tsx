@@ -10,7 +10,7 @@ import { ServiceLogo } from '@/features/catalog/service-logo';
 import { ProjectAvatar } from '@/features/projects/project-avatar';
 import {
   IconTile,
-  radii,
+  Meter,
   RowFrame,
   sizes,
   spacing,
@@ -21,8 +21,6 @@ import {
   type IconName,
   type TileColor,
 } from '@/ui';
-
-const METER_HEIGHT = 5;
 
 const CATEGORY_TILES: Record<ServiceCategory, { icon: IconName; color: TileColor }> = {
   language: { icon: 'code', color: 'amber' },
@@ -74,11 +72,7 @@ export function BreakdownRow({ source, dimension, amountText, share, onPress }: 
               {amountText}
             </Text>
           </View>
-          <View style={[styles.meter, { backgroundColor: colors.fill }]}>
-            <View
-              style={[styles.meter, { width: `${share * 100}%`, backgroundColor: colors.accent }]}
-            />
-          </View>
+          <Meter fraction={share} />
         </View>
         <SystemIcon name="chevronRight" color="outline" size={sizes.smallIcon} />
       </RowFrame>
@@ -90,5 +84,4 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
   titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   title: { flexShrink: 1 },
-  meter: { height: METER_HEIGHT, borderRadius: radii.pill },
 });

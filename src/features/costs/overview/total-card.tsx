@@ -9,7 +9,7 @@ import { useDependencies } from '@/platform/dependencies-context';
 import {
   Button,
   Card,
-  radii,
+  Dot,
   Row,
   Section,
   spacing,
@@ -37,7 +37,7 @@ function LegendItem({ color, text }: { color: ColorName; text: string }) {
   const colors = useColors();
   return (
     <View style={styles.legendItem}>
-      <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+      <Dot color={colors[color]} />
       <Text variant="footnote" color="secondaryText" isTabular style={styles.legendText}>
         {text}
       </Text>
@@ -126,5 +126,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
   },
-  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 });
