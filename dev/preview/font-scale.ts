@@ -4,7 +4,7 @@ import { typography } from '@/ui/theme/tokens';
 
 /** What keeps its size on a phone: the system's bars, and the map, which scales as a whole. */
 const FIXED_SIZE_SELECTOR =
-  "[role='tablist'] *, [role='banner'] *, [role='img'] *, [aria-hidden]:has(> * > canvas) *";
+  "[role='tablist'] *, [role='banner'] *, [role='img']:has(canvas) *, [aria-hidden]:has(> * > canvas) *";
 
 /** Icons are text too, but have no font weight. */
 function createFontRule(fontSize: number, fontScale: number): string {

@@ -49,7 +49,7 @@ function CreateStep({ recordCounts, onCreated }: CreateStepProps) {
 
   return (
     <Sheet
-      title="Back Up"
+      title="Back up"
       errorMessage={errorMessage}
       footer={
         <Button
@@ -76,7 +76,7 @@ function CreateStep({ recordCounts, onCreated }: CreateStepProps) {
 function EmptyStep() {
   const closeScreen = useCloseScreen();
   return (
-    <Sheet title="Back Up">
+    <Sheet title="Back up">
       <EmptyState
         icon="backup"
         title="Nothing to back up yet"

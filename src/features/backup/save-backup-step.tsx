@@ -53,7 +53,7 @@ export function SaveBackupStep({ backup }: { backup: CreatedBackup }) {
 
   if (isLocked) {
     return (
-      <Sheet title="Back Up">
+      <Sheet title="Back up">
         <EmptyState
           icon="lock"
           title="Your backup is locked"
@@ -93,7 +93,7 @@ export function SaveBackupStep({ backup }: { backup: CreatedBackup }) {
   );
 
   return (
-    <Sheet title="Back Up" errorMessage={errorMessage} footer={footer}>
+    <Sheet title="Back up" errorMessage={errorMessage} footer={footer}>
       <BackupHero
         icon="key"
         color="amber"

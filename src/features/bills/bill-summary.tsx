@@ -6,12 +6,11 @@ import type { ImportRow } from '@/domain/cost-import/preview-import';
 import { formatCount } from '@/domain/format-count';
 import { formatTotals } from '@/domain/money/format-money';
 import { sumByCurrency } from '@/domain/money/money';
+import { selectAmountVariant } from '@/features/costs/select-amount-variant';
 import { useDependencies } from '@/platform/dependencies-context';
-import { Card, spacing, Text } from '@/ui';
+import { Card, spacing, Text, useIsLargeText } from '@/ui';
 
 import { BillFormatLogo } from './bill-format-logo';
-
-const MAX_LARGE_TOTAL_LENGTH = 12;
 
 interface BillSummaryProps {
   bill: Bill;
@@ -21,6 +20,7 @@ interface BillSummaryProps {
 
 export function BillSummary({ bill, fileName, selectedRows }: BillSummaryProps) {
   const { locale } = useDependencies().localization;
+  const isLargeText = useIsLargeText();
   const totals = selectedRows.map(({ total }) => total);
   const totalText = formatTotals(sumByCurrency(totals), locale) || 'Nothing selected';
   const monthCount = new Set(totals.map(({ month }) => month)).size;
@@ -37,10 +37,7 @@ export function BillSummary({ bill, fileName, selectedRows }: BillSummaryProps) 
         </View>
       </View>
       <View>
-        <Text
-          variant={totalText.length > MAX_LARGE_TOTAL_LENGTH ? 'heading' : 'largeTitle'}
-          isTabular
-        >
+        <Text variant={selectAmountVariant(totalText, isLargeText, 'largeTitle')} isTabular>
           {totalText}
         </Text>
         <Text variant="footnote" color="secondaryText">

@@ -19,11 +19,7 @@ export function MonthRow({ row, today, isSelected, onToggle }: MonthRowProps) {
   const formatters = useCostFormatters(today);
   const { total, conflict } = row;
   const title = formatDate(total.coverage.start, locale, 'monthYear');
-  const amount = (
-    <Text isTabular color={isSelected ? 'text' : 'secondaryText'}>
-      {formatters.formatAmount(total)}
-    </Text>
-  );
+  const amount = formatters.formatAmount(total);
 
   if (total.amountMinor < 0) {
     return (
@@ -56,6 +52,7 @@ export function MonthRow({ row, today, isSelected, onToggle }: MonthRowProps) {
         </>
       }
       value={amount}
+      valueColor={isSelected ? 'text' : 'secondaryText'}
       isSelected={onToggle && isSelected}
       onPress={onToggle}
     />

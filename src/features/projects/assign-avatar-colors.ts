@@ -1,14 +1,6 @@
 import type { TileColor } from '@/ui/theme/tokens';
 
-const AVATAR_COLORS: readonly TileColor[] = [
-  'indigo',
-  'teal',
-  'orange',
-  'pink',
-  'blue',
-  'green',
-  'purple',
-];
+const AVATAR_COLORS: readonly TileColor[] = ['indigo', 'teal', 'orange', 'pink', 'blue', 'purple'];
 
 /** Returns the color that `name` hashes to, or the first one after it that is not in use. */
 export function selectAvatarColor(name: string, usedColors: readonly TileColor[] = []): TileColor {

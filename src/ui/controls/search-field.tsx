@@ -48,5 +48,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.pill,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+    marginRight: spacing.sm,
+  },
 });

@@ -27,6 +27,8 @@ export interface RowProps {
   leading?: ReactNode;
   /** Moves below the title when it does not fit. A node must not be pressable with `onPress`. */
   value?: ReactNode;
+  /** The color of a string `value`. */
+  valueColor?: 'text' | 'secondaryText';
   badge?: BadgeProps;
   /** Must not be pressable when the row has `onPress`. */
   trailing?: ReactNode;
@@ -88,7 +90,7 @@ function RowContent(props: RowProps) {
           {typeof subtitle !== 'string' && subtitle}
         </View>
         {typeof value === 'string' ? (
-          <Text color="secondaryText" isTabular style={styles.value}>
+          <Text color={props.valueColor ?? 'secondaryText'} isTabular style={styles.value}>
             {value}
           </Text>
         ) : (
