@@ -146,15 +146,15 @@ test('resolves a key that sync put in one group twice', async () => {
 });
 
 test('opens the credential of a conflicting encrypted variable', async () => {
-  const { getPathname, getVariable } = await renderEnvironment(
+  const { getPathname, context } = await renderEnvironment(
     { API_KEY: 'hunter2' },
     ({ database, envGroupId }) =>
       createRecord(database, 'variable', { envGroupId, key: 'API_KEY', value: '' }),
   );
-  const { credentialId } = await getVariable('API_KEY');
+  const [credential] = await listCredentials(context.database);
 
   await pressButton('Resolve');
   await pressButton(/^View value of API_KEY/);
 
-  await waitFor(() => expect(getPathname()).toBe(`/projects/credential/${credentialId}`));
+  await waitFor(() => expect(getPathname()).toBe(`/projects/credential/${credential?.id}`));
 });
