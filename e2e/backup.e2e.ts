@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import {
   chooseBackup,
   downloadBackup,
-  pressButton,
   readRecoveryCode,
   submitRecoveryCode,
-  wipeData,
+  wipeAndOpenSettings,
 } from './support/backup';
 import { expect, navigateTo, openPreview, test } from './support/preview';
+import { pressButton } from './support/user-actions';
 
 async function revealCredential(page: Page): Promise<string> {
   await navigateTo(page, '/credentials');
@@ -31,7 +31,7 @@ test('a backup brings a secret back after Wipe Data has deleted its key', async 
   const backup = await downloadBackup(page);
   await pressButton(page, 'Done');
 
-  await wipeData(page);
+  await wipeAndOpenSettings(page);
   await pressButton(page, 'Restore from a backup');
   await chooseBackup(page, backup);
   await submitRecoveryCode(page, recoveryCode);

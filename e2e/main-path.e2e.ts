@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openPreview, test, waitForPreview } from './support/preview';
-import { getButton, pressButton, enterText, downloadFile } from './support/user-actions';
+import { downloadFile, enterText, getButton, pressButton } from './support/user-actions';
 
 const SECRET_VALUE = 'sk_test_main_path_4242';
 

@@ -3,7 +3,7 @@ import { updateSettings } from '@/db/repositories/settings';
 
 import { createTestDependencies, type TestDependencyOptions } from './create-test-dependencies';
 
-interface TestContextOptions extends TestDependencyOptions {
+export interface TestContextOptions extends TestDependencyOptions {
   /** Lifts the free tier's limits. */
   isPro?: boolean;
 }

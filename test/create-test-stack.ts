@@ -6,6 +6,8 @@ import { insertProject } from '@/db/repositories/projects';
 import type { SqlExecutor } from '@/db/sql-executor';
 import type { CredentialInput } from '@/domain/records/credential';
 
+import { createTestContext, type TestContextOptions } from './create-test-context';
+
 /** Saves a project with one service, one environment and one group, and returns their IDs. */
 export async function createTestStack(executor: SqlExecutor, name = 'Acme') {
   const { id: projectId } = await insertProject(executor, { name });
@@ -17,6 +19,12 @@ export async function createTestStack(executor: SqlExecutor, name = 'Acme') {
   });
   const { id: envGroupId } = await createEnvGroup(executor, { environmentId, name: 'general' });
   return { projectId, projectServiceId: service.id, environmentId, envGroupId };
+}
+
+/** Creates a device that holds the records of `createTestStack`. */
+export async function createStackContext(options?: TestContextOptions) {
+  const context = await createTestContext(options);
+  return { context, ...context, ...(await createTestStack(context.database)) };
 }
 
 /** Valid to store, but no key decrypts it. */

@@ -1,12 +1,12 @@
 import {
   chooseBackup,
   downloadBackup,
-  pressButton,
   readRecoveryCode,
   submitRecoveryCode,
-  wipeData,
+  wipeAndOpenSettings,
 } from '../support/backup';
 import { expect, navigateTo, openPreview, saveScreenshot, test } from '../support/preview';
+import { pressButton } from '../support/user-actions';
 
 test('back up and restore', async ({ page }) => {
   await openPreview(page, { hasSampleData: true, path: '/settings' });
@@ -29,7 +29,7 @@ test('back up and restore', async ({ page }) => {
   await saveScreenshot(page, 'restore-no-changes');
   await pressButton(page, 'Done');
 
-  await wipeData(page);
+  await wipeAndOpenSettings(page);
   await pressButton(page, 'Restore from a backup');
   await saveScreenshot(page, 'restore-choose');
   await chooseBackup(page, { ...backup, buffer: backup.buffer.subarray(0, 1000) });

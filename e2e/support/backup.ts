@@ -1,32 +1,24 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
-export interface DownloadedBackup {
-  name: string;
-  buffer: Buffer;
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import {
+  chooseFile,
+  downloadFile,
+  pressButton,
+  wipeData,
+  type TransferredFile,
+} from './user-actions';
 
 export function readRecoveryCode(page: Page): Promise<string> {
   return page.getByRole('group', { name: /^Recovery code/ }).innerText();
 }
 
-export async function downloadBackup(page: Page): Promise<DownloadedBackup> {
+export async function downloadBackup(page: Page): Promise<TransferredFile> {
   await page.getByRole('checkbox', { name: /stored my recovery code/ }).click();
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Save backup file');
-  const download = await downloadPromise;
-  return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+  return downloadFile(page, 'Save backup file');
 }
 
-export async function chooseBackup(page: Page, backup: DownloadedBackup): Promise<void> {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose file');
-  await (await chooserPromise).setFiles({ ...backup, mimeType: 'application/octet-stream' });
+export async function chooseBackup(page: Page, backup: TransferredFile): Promise<void> {
+  await chooseFile(page, 'Choose file', backup);
 }
 
 export async function submitRecoveryCode(page: Page, recoveryCode: string): Promise<void> {
@@ -34,11 +26,8 @@ export async function submitRecoveryCode(page: Page, recoveryCode: string): Prom
   await pressButton(page, 'Open backup');
 }
 
-/** Runs Wipe Data from Settings, and returns to Settings. */
-export async function wipeData(page: Page): Promise<void> {
-  await pressButton(page, 'Wipe Data');
-  await page.getByLabel('Type WIPE to confirm').fill('WIPE');
-  await pressButton(page, 'Wipe all data');
+export async function wipeAndOpenSettings(page: Page): Promise<void> {
+  await wipeData(page);
   await page.getByText('No projects yet').waitFor();
   await page.getByRole('tab', { name: 'Settings' }).click();
 }

@@ -60,7 +60,7 @@ async function readSchemaVersion(driver: SqlDriver): Promise<number> {
   return schemaVersion;
 }
 
-/** The iOS keychain outlives an uninstall, so a new database can meet an old install's items. */
+/** The iOS keychain outlives an uninstall, so a new database can find an earlier install's items. */
 async function discardEarlierInstall({ secureStorage }: DatabaseDependencies): Promise<void> {
   await secureStorage.removeItem('session');
   await secureStorage.removeItem('pending-cloud-wipe');

@@ -2,7 +2,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
 import { createTestContext } from '../../test/create-test-context';
-import { createTestStack } from '../../test/create-test-stack';
+import { createStackContext } from '../../test/create-test-stack';
 import type { Database } from './database';
 import { DatabaseContext } from './database-context';
 import { listEnvGroups } from './repositories/env-groups';
@@ -18,8 +18,7 @@ function createWrapper(database: Database) {
 
 describe('useQuery', () => {
   test('reloads after a commit changes a table that it read', async () => {
-    const { database } = await createTestContext();
-    const { projectId } = await createTestStack(database);
+    const { database, projectId } = await createStackContext();
     const { result } = await renderHook(() => useQuery(listEnvGroups, { projectId }), {
       wrapper: createWrapper(database),
     });

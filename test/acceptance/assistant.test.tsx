@@ -6,7 +6,7 @@ import { listVariables } from '@/db/repositories/variables';
 import { createCredential } from '@/operations/credentials/save-credential';
 
 import { createTestContext } from '../create-test-context';
-import { createTestStack } from '../create-test-stack';
+import { createStackContext } from '../create-test-stack';
 import { connectClient, PROTOCOL_VERSIONS, type ProtocolVersion } from '../mcp/connect-client';
 import { renderAssistantSettings, startPairing } from '../mcp/render-assistant';
 import { exchangeToken } from '../mcp/send-request';
@@ -50,8 +50,7 @@ test.each(PROTOCOL_VERSIONS)(
 test.each(PROTOCOL_VERSIONS)(
   'acceptance 9: add_variables creates the missing group with all three variables (%s)',
   async (protocolVersion) => {
-    const context = await createTestContext({ isPro: true });
-    const { environmentId } = await createTestStack(context.database);
+    const { context, environmentId } = await createStackContext({ isPro: true });
     const { baseUrl, database } = await renderAssistantSettings(context);
     const client = await pairOfficialClient(baseUrl, protocolVersion);
     const variables = [

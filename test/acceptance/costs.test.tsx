@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCostsContext, findTotal, saveEditor, typeAmount } from '../cost-screens';
+import { findTotal, saveEditor, typeAmount } from '../cost-screens';
+import { createStackContext } from '../create-test-stack';
 import { renderApp } from '../render-app';
 import { seedPlan } from '../seed-costs';
 import { pickDate, pressAlertButton, selectMenuItem } from '../system-controls';
@@ -10,7 +11,7 @@ import { pressButton, pressRadio } from '../user-actions';
 const SIXTY_DAYS_AGO = '2026-11-12';
 
 test('acceptance 3: a monthly plan from 60 days ago has one estimate in the last 30 days', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { amountMinor: 2000, startDate: SIXTY_DAYS_AGO });
 
   await renderApp({ context, path: '/costs' });
@@ -22,7 +23,7 @@ test('acceptance 3: a monthly plan from 60 days ago has one estimate in the last
 });
 
 test('acceptance 4: a payment in the current period replaces the estimate', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { amountMinor: 2000, startDate: SIXTY_DAYS_AGO });
   await renderApp({ context, path: '/costs' });
 
@@ -36,7 +37,7 @@ test('acceptance 4: a payment in the current period replaces the estimate', asyn
 });
 
 test('acceptance 5: an end date before the start date disables Save and shows an error', async () => {
-  const { context } = await createCostsContext();
+  const { context } = await createStackContext();
   await renderApp({ context, path: '/costs' });
   await selectMenuItem('Add cost', 'Plan');
 
@@ -48,7 +49,7 @@ test('acceptance 5: an end date before the start date disables Save and shows an
 });
 
 test('acceptance 10: deleting the only EUR plan resets the currency filter to All', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId);
   await seedPlan(database, projectServiceId, {
     name: 'Europe',

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton } from '../user-actions';
+import { enterText, pressButton, pressCheckbox } from '../user-actions';
 
 export async function readRecoveryCode(): Promise<string> {
   await screen.findByText('Your recovery code');
@@ -11,7 +11,7 @@ export async function readRecoveryCode(): Promise<string> {
 }
 
 export async function saveBackupFile(): Promise<void> {
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /stored my recovery code/ }));
+  await pressCheckbox(/stored my recovery code/);
   await pressButton('Save backup file');
 }
 

@@ -1,12 +1,10 @@
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { listStoredRecords } from '../records/stored-records';
 import { createConnection, listConnections } from './connections';
 import { createInstance, deleteInstance } from './instances';
 
 async function createConnectedInstances() {
-  const { database } = await createTestContext();
-  const { environmentId, projectId } = await createTestStack(database);
+  const { database, environmentId, projectId } = await createStackContext();
   const { id: webId } = await createInstance(database, { environmentId, name: 'web' });
   const { id: apiId } = await createInstance(database, { environmentId, name: 'api' });
   await createConnection(database, { fromInstanceId: webId, toInstanceId: apiId });

@@ -1,11 +1,9 @@
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext, createTestStack } from '../../../test/create-test-stack';
 import { createPayment, deletePayment, listPayments } from './payments';
 import { createPlan, deletePlan, updatePlan } from './plans';
 
 async function createPaidPlan() {
-  const { database } = await createTestContext();
-  const { projectServiceId } = await createTestStack(database);
+  const { database, projectServiceId } = await createStackContext();
   const price = { projectServiceId, amountMinor: 2000, currency: 'USD' };
   const plan = await createPlan(database, { ...price, period: 'month', startDate: '2027-01-01' });
   const payment = await createPayment(database, {

@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack, insertTestCredential } from '../../../test/create-test-stack';
+import { createStackContext, insertTestCredential } from '../../../test/create-test-stack';
 import { summarizeDeletion } from '../records/delete-records';
 import { listStoredRecords } from '../records/stored-records';
 import { projects } from '../schema';
@@ -85,8 +85,7 @@ describe('updateProject', () => {
 
 describe('deleteProject', () => {
   async function createFilledProject() {
-    const { database } = await createTestContext();
-    const { projectId, projectServiceId, envGroupId } = await createTestStack(database);
+    const { database, projectId, projectServiceId, envGroupId } = await createStackContext();
     await createVariable(database, { envGroupId, projectServiceId, key: 'PORT', value: '80' });
     await insertTestCredential(database, { projectId, projectServiceId });
     return { database, projectId };
@@ -126,8 +125,7 @@ describe('deleteProject', () => {
 
 describe('attachServices', () => {
   test('attaches each service once', async () => {
-    const { database } = await createTestContext();
-    const { projectId } = await createTestStack(database);
+    const { database, projectId } = await createStackContext();
 
     await attachServices(database, projectId, ['vercel', 'postgresql', 'postgresql']);
 
@@ -138,8 +136,7 @@ describe('attachServices', () => {
   });
 
   test('rejects an ID that is not in the catalog', async () => {
-    const { database } = await createTestContext();
-    const { projectId } = await createTestStack(database);
+    const { database, projectId } = await createStackContext();
 
     await expect(attachServices(database, projectId, ['no-such-id'])).rejects.toThrow(
       'This service no longer exists.',
@@ -147,8 +144,7 @@ describe('attachServices', () => {
   });
 
   test('keeps an attached custom service from being deleted', async () => {
-    const { database } = await createTestContext();
-    const { projectId } = await createTestStack(database);
+    const { database, projectId } = await createStackContext();
     const { id } = await createCustomService(database, { name: 'Billing API', category: 'other' });
     await attachServices(database, projectId, [id]);
 

@@ -1,19 +1,10 @@
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack, insertTestCredential } from '../../../test/create-test-stack';
+import {
+  createStackContext,
+  createTestStack,
+  insertTestCredential,
+} from '../../../test/create-test-stack';
 import { listStoredRecords } from '../records/stored-records';
 import { deleteCredential } from './credentials';
-import {
-  createEnvGroup,
-  findOrCreateEnvGroup,
-  listEnvGroups,
-  reorderEnvGroups,
-} from './env-groups';
-import {
-  createEnvironment,
-  listEnvironments,
-  renameEnvironment,
-  reorderEnvironments,
-} from './environments';
 import {
   createVariable,
   createVariables,
@@ -23,16 +14,11 @@ import {
   updateVariable,
 } from './variables';
 
-async function createStack() {
-  const { database } = await createTestContext();
-  return { database, ...(await createTestStack(database)) };
-}
-
 describe('variables', () => {
   test.each([' padded ', 'line 1\r\nline 2', '"quoted" \\ $x', '[1, 2]', 'null', '1e3', ''])(
     'keeps the value %j exactly',
     async (value) => {
-      const { database, envGroupId } = await createStack();
+      const { database, envGroupId } = await createStackContext();
 
       const { id } = await createVariable(database, { envGroupId, key: 'KEY', value });
 
@@ -41,7 +27,7 @@ describe('variables', () => {
   );
 
   test('saves nothing from a batch with a duplicate key', async () => {
-    const { database, envGroupId } = await createStack();
+    const { database, envGroupId } = await createStackContext();
 
     const result = createVariables(
       database,
@@ -53,7 +39,7 @@ describe('variables', () => {
   });
 
   test('rejects a rename to a key of the same group', async () => {
-    const { database, envGroupId } = await createStack();
+    const { database, envGroupId } = await createStackContext();
     await createVariable(database, { envGroupId, key: 'A' });
     const { id } = await createVariable(database, { envGroupId, key: 'B' });
 
@@ -63,7 +49,7 @@ describe('variables', () => {
   });
 
   test('accepts the key of a deleted variable', async () => {
-    const { database, envGroupId } = await createStack();
+    const { database, envGroupId } = await createStackContext();
     const { id } = await createVariable(database, { envGroupId, key: 'A' });
     await deleteVariables(database, [id]);
 
@@ -73,7 +59,7 @@ describe('variables', () => {
   });
 
   test('filters by project', async () => {
-    const { database, envGroupId, projectId } = await createStack();
+    const { database, envGroupId, projectId } = await createStackContext();
     const other = await createTestStack(database, 'Other');
     await createVariable(database, { envGroupId, key: 'A' });
     await createVariable(database, { envGroupId: other.envGroupId, key: 'B' });
@@ -82,7 +68,7 @@ describe('variables', () => {
   });
 
   test('rejects a plain value on a linked variable', async () => {
-    const { database, envGroupId } = await createStack();
+    const { database, envGroupId } = await createStackContext();
     const credentialId = await insertTestCredential(database);
 
     const result = createVariable(database, { envGroupId, key: 'A', value: 'plain', credentialId });
@@ -91,7 +77,7 @@ describe('variables', () => {
   });
 
   test('flags a variable whose credential was deleted', async () => {
-    const { database, envGroupId } = await createStack();
+    const { database, envGroupId } = await createStackContext();
     const credentialId = await insertTestCredential(database);
     await createVariable(database, { envGroupId, key: 'A', credentialId });
 
@@ -103,7 +89,7 @@ describe('variables', () => {
   });
 
   test('drops the link to a missing credential when a plain value is saved', async () => {
-    const { database, envGroupId } = await createStack();
+    const { database, envGroupId } = await createStackContext();
     const credentialId = await insertTestCredential(database);
     const { id } = await createVariable(database, { envGroupId, key: 'A', credentialId });
     await deleteCredential(database, credentialId);
@@ -113,48 +99,5 @@ describe('variables', () => {
     expect(await listStoredRecords(database, 'variable')).toMatchObject([
       { data: { value: 'plain', credentialId: null } },
     ]);
-  });
-});
-
-describe('environments and groups', () => {
-  test('rejects an environment name that differs only in letter case', async () => {
-    const { database, projectId } = await createStack();
-    const { id } = await createEnvironment(database, { projectId, name: 'staging' });
-
-    await expect(renameEnvironment(database, id, 'Production')).rejects.toMatchObject({
-      field: 'name',
-    });
-  });
-
-  test('reorders environments', async () => {
-    const { database, projectId, environmentId } = await createStack();
-    const { id } = await createEnvironment(database, { projectId, name: 'staging' });
-
-    await reorderEnvironments(database, [id, environmentId]);
-
-    expect(await listEnvironments(database)).toMatchObject([
-      { name: 'staging' },
-      { name: 'production' },
-    ]);
-  });
-
-  test('reorders groups', async () => {
-    const { database, environmentId, envGroupId } = await createStack();
-    const { id } = await createEnvGroup(database, { environmentId, name: 'payments' });
-
-    await reorderEnvGroups(database, [id, envGroupId]);
-
-    expect(await listEnvGroups(database)).toMatchObject([
-      { name: 'payments' },
-      { name: 'general' },
-    ]);
-  });
-
-  test('finds an existing group in any letter case', async () => {
-    const { database, environmentId, envGroupId } = await createStack();
-
-    const group = await findOrCreateEnvGroup(database, { environmentId, name: 'General' });
-
-    expect(group.id).toBe(envGroupId);
   });
 });

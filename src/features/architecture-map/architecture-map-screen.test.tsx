@@ -4,8 +4,7 @@ import { listConnections } from '@/db/repositories/connections';
 import { deleteInstance } from '@/db/repositories/instances';
 import { deleteProject } from '@/db/repositories/projects';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { renderMap, tapMap } from '../../../test/render-map';
 import { pressButton, pressRadio } from '../../../test/user-actions';
@@ -14,8 +13,7 @@ const SOURCE_HINT = 'Tap the instance to connect from';
 
 describe('architecture map', () => {
   test('opens from the project, and creates instances from its services', async () => {
-    const context = await createTestContext();
-    const { projectId } = await createTestStack(context.database);
+    const { context, projectId } = await createStackContext();
     await renderApp({ context, path: `/projects/${projectId}` });
 
     await pressButton(/Map your architecture/);

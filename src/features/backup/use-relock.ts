@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useLockContext } from '@/features/lock/lock-context';
 import { useRequestUnlock } from '@/features/lock/use-request-unlock';
+import { useOnAppLeave } from '@/platform/app-state/use-on-app-leave';
 import { useDependencies } from '@/platform/dependencies-context';
 
 /** For content that the user has just unlocked: while the lock is on, leaving the app locks it. */
@@ -11,13 +12,7 @@ export function useRelock(promptMessage: string) {
   const requestUnlock = useRequestUnlock();
   const [hasLeftApp, setHasLeftApp] = useState(() => !appPresence.isPresent());
 
-  useEffect(
-    () =>
-      appPresence.subscribe((isPresent) => {
-        if (!isPresent) setHasLeftApp(true);
-      }),
-    [appPresence],
-  );
+  useOnAppLeave(() => setHasLeftApp(true));
 
   const isLockOff = settings.status === 'success' && !settings.data.lockCredentials;
   return {

@@ -1,11 +1,12 @@
-import { createCostsContext, findTotal } from '../../../test/cost-screens';
+import { findTotal } from '../../../test/cost-screens';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { seedPayment } from '../../../test/seed-costs';
 import { selectMenuItem } from '../../../test/system-controls';
 import { pressButton } from '../../../test/user-actions';
 
 test('exports the charges of the current range and currency', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPayment(database, projectServiceId, { note: 'In range' });
   await seedPayment(database, projectServiceId, { paidOn: '2026-06-01' });
   await seedPayment(database, projectServiceId, { currency: 'EUR' });

@@ -5,8 +5,9 @@ import { attachServices, deleteProjectService } from '@/db/repositories/project-
 import { importBill } from '@/operations/bills/import-bill';
 
 import { buildFocusCsv, buildSheet, parseValidBill } from '../../../test/bill-fixtures';
-import { createCostsContext, findTotal, waitForEditorToClose } from '../../../test/cost-screens';
+import { findTotal, waitForEditorToClose } from '../../../test/cost-screens';
 import type { TestContext } from '../../../test/create-test-context';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { seedPlan } from '../../../test/seed-costs';
 import { selectMenuItem } from '../../../test/system-controls';
@@ -20,7 +21,7 @@ async function chooseFile({ dependencies }: TestContext, text: string) {
 }
 
 async function openImportSheet() {
-  const costs = await createCostsContext();
+  const costs = await createStackContext();
   const path = `/projects/service/${costs.projectServiceId}`;
   const { database } = await renderApp({ context: costs.context, path });
   await pressButton(/Import a bill/);
@@ -39,7 +40,7 @@ test('imports a bill from Service Detail', async () => {
 });
 
 test('asks for the service and the plan when opened from Costs', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { amountMinor: 5000, startDate: '2026-12-15' });
   await renderApp({ context, path: '/costs' });
   await selectMenuItem('Add cost', 'Import a bill');
@@ -57,7 +58,7 @@ test('asks for the service and the plan when opened from Costs', async () => {
 });
 
 test("preselects the only service of the bill's provider", async () => {
-  const { context, database, projectId } = await createCostsContext();
+  const { context, database, projectId } = await createStackContext();
   await attachServices(database, projectId, ['digitalocean']);
   await renderApp({ context, path: '/sheets/import-bill' });
 

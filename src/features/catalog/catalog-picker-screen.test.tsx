@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createCustomService, listCustomServices } from '@/db/repositories/custom-services';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { pressAlertButton, selectMenuItem } from '../../../test/system-controls';
 import { enterText, pressButton, pressCheckbox, pressRadio } from '../../../test/user-actions';
 
 async function openCatalog() {
-  const context = await createTestContext();
-  const { projectId } = await createTestStack(context.database);
+  const { context, projectId } = await createStackContext();
   await createCustomService(context.database, { name: 'Office NAS', category: 'other' });
   const app = await renderApp({ context, path: `/projects/${projectId}` });
   await pressButton('Add services');

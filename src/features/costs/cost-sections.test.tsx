@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCostsContext } from '../../../test/cost-screens';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../test/seed-costs';
 import { pressButton } from '../../../test/user-actions';
 
 test('Project Detail shows the monthly spend beside the actual total of 30 days', async () => {
-  const { context, database, projectId, projectServiceId } = await createCostsContext();
+  const { context, database, projectId, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { amountMinor: 9000, period: 'year' });
   await seedPlan(database, projectServiceId, { amountMinor: 1000 });
 
@@ -17,7 +17,7 @@ test('Project Detail shows the monthly spend beside the actual total of 30 days'
 });
 
 test('Service Detail says when each plan renews or ended', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId);
   await seedPlan(database, projectServiceId, { name: 'Hobby', endDate: '2027-01-05' });
 
@@ -28,7 +28,7 @@ test('Service Detail says when each plan renews or ended', async () => {
 });
 
 test('logging a payment from Service Detail selects its only active plan', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId);
   await renderApp({ context, path: `/projects/service/${projectServiceId}` });
 
@@ -38,7 +38,7 @@ test('logging a payment from Service Detail selects its only active plan', async
 });
 
 test('Service Detail opens the charges that it does not list', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   for (let month = 1; month <= 6; month += 1) {
     await seedPayment(database, projectServiceId, { paidOn: `2026-0${month}-01` });
   }
@@ -50,7 +50,7 @@ test('Service Detail opens the charges that it does not list', async () => {
 });
 
 test('Service Detail says that a plan starting today is due today', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { name: '', startDate: '2027-01-11' });
 
   await renderApp({ context, path: `/projects/service/${projectServiceId}` });

@@ -2,14 +2,12 @@ import { deleteEnvironment } from '@/db/repositories/environments';
 import { listInstances } from '@/db/repositories/instances';
 import { NotFoundError } from '@/domain/errors';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { createServiceInstances } from './create-service-instances';
 
 describe('createServiceInstances', () => {
   test('adds an instance named after each service', async () => {
-    const context = await createTestContext();
-    const { projectId, environmentId, projectServiceId } = await createTestStack(context.database);
+    const { context, projectId, environmentId, projectServiceId } = await createStackContext();
 
     await createServiceInstances(context, projectId);
 
@@ -19,8 +17,7 @@ describe('createServiceInstances', () => {
   });
 
   test('adds each instance once when called twice', async () => {
-    const context = await createTestContext();
-    const { projectId } = await createTestStack(context.database);
+    const { context, projectId } = await createStackContext();
 
     await Promise.all([1, 2].map(() => createServiceInstances(context, projectId)));
 
@@ -28,8 +25,7 @@ describe('createServiceInstances', () => {
   });
 
   test('rejects a project without environments', async () => {
-    const context = await createTestContext();
-    const { projectId, environmentId } = await createTestStack(context.database);
+    const { context, projectId, environmentId } = await createStackContext();
     await deleteEnvironment(context.database, environmentId);
 
     await expect(createServiceInstances(context, projectId)).rejects.toThrow(NotFoundError);

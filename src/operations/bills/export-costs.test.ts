@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { createTestContext, type TestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext, createTestStack } from '../../../test/create-test-stack';
 import { seedPayment, seedPlan } from '../../../test/seed-costs';
 import { loadSpend } from '../costs/load-spend';
 import { exportCosts } from './export-costs';
@@ -22,8 +22,7 @@ async function exportCells(projectName: string, note: string) {
 }
 
 test('writes estimates and payments, oldest first, after a BOM', async () => {
-  const context = await createTestContext();
-  const { projectServiceId } = await createTestStack(context.database);
+  const { context, projectServiceId } = await createStackContext();
   await seedPlan(context.database, projectServiceId);
   await seedPayment(context.database, projectServiceId, {
     kind: 'purchase',

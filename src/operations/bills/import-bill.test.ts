@@ -8,8 +8,7 @@ import { deriveImportedPaymentId } from '@/domain/cost-import/imported-payment-i
 import type { PlanInput } from '@/domain/records/plan';
 
 import { buildSheet, parseValidBill } from '../../../test/bill-fixtures';
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext, createTestStack } from '../../../test/create-test-stack';
 import { seedPlan } from '../../../test/seed-costs';
 import { loadSpend } from '../costs/load-spend';
 import { importBill, type BillImport } from './import-bill';
@@ -18,8 +17,7 @@ const DECEMBER = { start: '2026-12-01', end: '2026-12-31' };
 
 /** The clock reads 2027-01-11. */
 async function createService() {
-  const { database } = await createTestContext();
-  const { projectServiceId } = await createTestStack(database);
+  const { database, projectServiceId } = await createStackContext();
   return {
     database,
     projectServiceId,

@@ -48,7 +48,7 @@ export async function listCredentialSummaries(
   return (await listCredentials(executor, filter)).map(summarizeCredential);
 }
 
-export async function findCredentialDetail(
+export async function loadCredentialDetail(
   executor: SqlExecutor,
   credentialId: string,
 ): Promise<CredentialDetail | null> {

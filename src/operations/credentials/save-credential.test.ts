@@ -6,7 +6,7 @@ import { FreeTierLimitError, NotFoundError } from '@/domain/errors';
 import { createTestContext } from '../../../test/create-test-context';
 import { createTestDependencies } from '../../../test/create-test-dependencies';
 import { encryptCredentialValue } from './credential-encryption';
-import { findCredentialDetail } from './load-credentials';
+import { loadCredentialDetail } from './load-credentials';
 import { readCurrentValues } from './read-credential-values';
 import { createCredential, restoreCredentialVersion, updateCredential } from './save-credential';
 
@@ -119,7 +119,7 @@ describe('restoreCredentialVersion', () => {
   async function createRotatedFixture() {
     const fixture = await createFixture();
     const { context, database, id } = fixture;
-    const [firstVersion] = (await findCredentialDetail(database, id))?.versions ?? [];
+    const [firstVersion] = (await loadCredentialDetail(database, id))?.versions ?? [];
     if (!firstVersion) throw new Error(`credential ${id} has no version`);
     await updateCredential(context, id, { value: 'second' });
     return { ...fixture, restore: () => restoreCredentialVersion(context, id, firstVersion) };

@@ -5,7 +5,7 @@ import { createTestEnvironment } from '../../../test/create-test-environment';
 import { exportDotenv } from './export-dotenv';
 import { readExportTarget } from './export-target';
 
-async function setUp(values: Record<string, string>) {
+async function createFixture(values: Record<string, string>) {
   const environment = await createTestEnvironment(values);
   const { context, environmentId } = environment;
   const runExport = (target: DotenvTarget | null = null) =>
@@ -14,7 +14,7 @@ async function setUp(values: Record<string, string>) {
 }
 
 test('shares plain and decrypted values of every group', async () => {
-  const { addValues, runExport, listSharedTexts } = await setUp({ PORT: '3000' });
+  const { addValues, runExport, listSharedTexts } = await createFixture({ PORT: '3000' });
   await addValues({ API_KEY: 'abc' }, 'payments');
 
   await runExport();
@@ -23,7 +23,7 @@ test('shares plain and decrypted values of every group', async () => {
 });
 
 test('names the file after the project and the environment', async () => {
-  const { dependencies, runExport } = await setUp({ PORT: '3000' });
+  const { dependencies, runExport } = await createFixture({ PORT: '3000' });
 
   await runExport();
 
@@ -31,7 +31,7 @@ test('names the file after the project and the environment', async () => {
 });
 
 test('writes once a key that two groups define with equal values', async () => {
-  const { addValues, runExport, listSharedTexts } = await setUp({ API_KEY: 'abc' });
+  const { addValues, runExport, listSharedTexts } = await createFixture({ API_KEY: 'abc' });
   await addValues({ API_KEY: 'abc' }, 'payments');
 
   await runExport();
@@ -41,7 +41,7 @@ test('writes once a key that two groups define with equal values', async () => {
 
 describe('stops and names the key', () => {
   test('when two groups define it differently', async () => {
-    const { addValues, runExport, listSharedTexts } = await setUp({ PORT: '3000' });
+    const { addValues, runExport, listSharedTexts } = await createFixture({ PORT: '3000' });
     await addValues({ PORT: '4000' }, 'payments');
 
     expect(await runExport()).toMatchObject({ status: 'blocked', conflictingKeys: ['PORT'] });
@@ -49,7 +49,7 @@ describe('stops and names the key', () => {
   });
 
   test('when its credential was deleted', async () => {
-    const { database, getVariable, runExport } = await setUp({ API_KEY: 'abc' });
+    const { database, getVariable, runExport } = await createFixture({ API_KEY: 'abc' });
     await deleteCredential(database, (await getVariable('API_KEY')).credentialId ?? '');
 
     expect(await runExport()).toMatchObject({
@@ -59,20 +59,20 @@ describe('stops and names the key', () => {
   });
 
   test('when the encryption key is missing', async () => {
-    const { dependencies, runExport } = await setUp({ API_KEY: 'abc' });
+    const { dependencies, runExport } = await createFixture({ API_KEY: 'abc' });
     await dependencies.keyStore.deleteAllKeys();
 
     expect(await runExport()).toMatchObject({ status: 'blocked', undecryptableKeys: ['API_KEY'] });
   });
 
   test('when its value depends on a target that is not chosen', async () => {
-    const { runExport } = await setUp({ API_KEY: 'pa$$word', PORT: '3000' });
+    const { runExport } = await createFixture({ API_KEY: 'pa$$word', PORT: '3000' });
 
     expect(await runExport()).toEqual({ status: 'needs-target', dependentKeys: ['API_KEY'] });
   });
 
   test('when the target cannot read its value', async () => {
-    const { runExport, listSharedTexts } = await setUp({ NOTE: 'a\r\nb' });
+    const { runExport, listSharedTexts } = await createFixture({ NOTE: 'a\r\nb' });
 
     expect(await runExport('node')).toMatchObject({
       status: 'unsupported',
@@ -83,7 +83,7 @@ describe('stops and names the key', () => {
 });
 
 test('remembers the target for the project', async () => {
-  const { dependencies, projectId, runExport } = await setUp({ NOTE: '$5' });
+  const { dependencies, projectId, runExport } = await createFixture({ NOTE: '$5' });
 
   await runExport('compose');
 
@@ -91,7 +91,7 @@ test('remembers the target for the project', async () => {
 });
 
 test('writes the standard format when no value depends on the target', async () => {
-  const { runExport, listSharedTexts } = await setUp({ NAME: 'two words' });
+  const { runExport, listSharedTexts } = await createFixture({ NAME: 'two words' });
 
   await runExport('shell');
 

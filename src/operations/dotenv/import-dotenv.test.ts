@@ -5,7 +5,7 @@ import { FreeTierLimitError } from '@/domain/errors';
 import { createTestEnvironment } from '../../../test/create-test-environment';
 import { importDotenv, loadImportSource, type ImportedVariable } from './import-dotenv';
 
-async function setUp(values: Record<string, string> = {}) {
+async function createFixture(values: Record<string, string> = {}) {
   const environment = await createTestEnvironment(values);
   const { context, environmentId } = environment;
   return {
@@ -17,7 +17,7 @@ async function setUp(values: Record<string, string> = {}) {
 }
 
 test('creates the default group for new keys', async () => {
-  const { database, stagingId, runImport } = await setUp();
+  const { database, stagingId, runImport } = await createFixture();
 
   await runImport([{ key: 'A', value: '1', status: 'new', isSecret: false }], stagingId);
 
@@ -27,7 +27,7 @@ test('creates the default group for new keys', async () => {
 });
 
 test('leaves a changed key in its group', async () => {
-  const { addValues, getVariable, runImport } = await setUp();
+  const { addValues, getVariable, runImport } = await createFixture();
   const { group } = await addValues({ A: '1' }, 'payments');
 
   await runImport([{ key: 'A', value: '2', status: 'changed', isSecret: false }]);
@@ -36,7 +36,7 @@ test('leaves a changed key in its group', async () => {
 });
 
 test('never replaces an encrypted value with plaintext', async () => {
-  const { readValues, runImport } = await setUp({ API_KEY: 'old' });
+  const { readValues, runImport } = await createFixture({ API_KEY: 'old' });
 
   await runImport([{ key: 'API_KEY', value: 'new', status: 'changed', isSecret: false }]);
 
@@ -44,7 +44,7 @@ test('never replaces an encrypted value with plaintext', async () => {
 });
 
 test('does not rotate a credential that the same import links for its old value', async () => {
-  const { getVariable, readValues, runImport } = await setUp({ API_KEY: 'old' });
+  const { getVariable, readValues, runImport } = await createFixture({ API_KEY: 'old' });
   const credentialId = (await getVariable('API_KEY')).credentialId ?? undefined;
 
   await runImport([
@@ -56,7 +56,7 @@ test('does not rotate a credential that the same import links for its old value'
 });
 
 test('saves nothing past the free credential limit', async () => {
-  const { readValues, runImport } = await setUp({ A: '1' });
+  const { readValues, runImport } = await createFixture({ A: '1' });
   const secrets = Array.from({ length: 11 }, (_, index): ImportedVariable => ({
     key: `SECRET_${index}`,
     value: 'abc',
@@ -72,7 +72,7 @@ test('saves nothing past the free credential limit', async () => {
 });
 
 test('refuses to replace a key that was previewed as new', async () => {
-  const { runImport } = await setUp({ A: '1' });
+  const { runImport } = await createFixture({ A: '1' });
 
   await expect(
     runImport([{ key: 'A', value: '2', status: 'new', isSecret: false }]),
@@ -80,7 +80,7 @@ test('refuses to replace a key that was previewed as new', async () => {
 });
 
 test('finds the credential that already holds a value', async () => {
-  const { loadSource } = await setUp({ API_KEY: 'pässword', OTHER_KEY: 'password1' });
+  const { loadSource } = await createFixture({ API_KEY: 'pässword', OTHER_KEY: 'password1' });
 
   const { credentialsByValue } = await loadSource('COPY=pässword');
 
@@ -93,7 +93,7 @@ test.each([
   ['OTHER=abc', true],
   ['PORT=3000', false],
 ])('tells whether the preview of %s involves a credential', async (text, involvesCredentials) => {
-  const { loadSource } = await setUp({ API_KEY: 'abc' });
+  const { loadSource } = await createFixture({ API_KEY: 'abc' });
 
   expect(await loadSource(text)).toMatchObject({ involvesCredentials });
 });

@@ -1,21 +1,18 @@
 import { createVariable } from '@/db/repositories/variables';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { seedPayment, seedPlan } from '../../../test/seed-costs';
 import { describeDeletion } from './describe-deletion';
 
 test('names only the finality of a deletion that affects nothing else', async () => {
-  const { database } = await createTestContext();
-  const { projectServiceId } = await createTestStack(database);
+  const { database, projectServiceId } = await createStackContext();
   expect(await describeDeletion(database, 'projectService', projectServiceId)).toBe(
     'You can’t undo this.',
   );
 });
 
 test('separates deleted records from unlinked ones', async () => {
-  const { database } = await createTestContext();
-  const { projectServiceId, envGroupId } = await createTestStack(database);
+  const { database, projectServiceId, envGroupId } = await createStackContext();
   await seedPlan(database, projectServiceId);
   await seedPayment(database, projectServiceId);
   await seedPayment(database, projectServiceId);

@@ -1,14 +1,12 @@
 import { attachServices } from '@/db/repositories/project-services';
 import { createVariables, deleteVariables } from '@/db/repositories/variables';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { seedPlan } from '../../../test/seed-costs';
 import { loadProjectDetail } from './load-project-detail';
 
 test('lists services that cost money first', async () => {
-  const { database } = await createTestContext();
-  const { projectId } = await createTestStack(database);
+  const { database, projectId } = await createStackContext();
   for (const { id } of await attachServices(database, projectId, ['stripe']))
     await seedPlan(database, id);
 
@@ -20,8 +18,7 @@ test('lists services that cost money first', async () => {
 });
 
 test("omits an ended plan from its service's active plans", async () => {
-  const { database } = await createTestContext();
-  const { projectId, projectServiceId } = await createTestStack(database);
+  const { database, projectId, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { endDate: '2026-12-31' });
 
   const detail = await loadProjectDetail(database, projectId, '2027-01-11');
@@ -29,8 +26,7 @@ test("omits an ended plan from its service's active plans", async () => {
 });
 
 test("counts a service's variables, without deleted ones", async () => {
-  const { database } = await createTestContext();
-  const { projectId, projectServiceId, envGroupId } = await createTestStack(database);
+  const { database, projectId, projectServiceId, envGroupId } = await createStackContext();
   const variables = await createVariables(
     database,
     ['A', 'B', 'C'].map((key) => ({ key, envGroupId, projectServiceId })),

@@ -10,7 +10,7 @@ import { createTestStack } from '../../../test/create-test-stack';
 import { createCredential } from '../credentials/save-credential';
 import { loadSearchIndex, searchRecordsForAssistant } from './search-records';
 
-async function setUpSearch() {
+async function createFixture() {
   const context = await createTestContext();
   const { database } = context;
   const stack = await createTestStack(database, 'Acme');
@@ -28,7 +28,7 @@ async function setUpSearch() {
 
 describe('loadSearchIndex', () => {
   test('indexes all five kinds of record', async () => {
-    const { database, environmentId, envGroupId, addCredential, search } = await setUpSearch();
+    const { database, environmentId, envGroupId, addCredential, search } = await createFixture();
     await createInstance(database, { environmentId, name: 'cache' });
     await createVariable(database, { envGroupId, key: 'CACHE_URL' });
     await addCredential('Certificate');
@@ -45,7 +45,7 @@ describe('loadSearchIndex', () => {
   });
 
   test('says where a variable is', async () => {
-    const { database, envGroupId, projectServiceId, search } = await setUpSearch();
+    const { database, envGroupId, projectServiceId, search } = await createFixture();
     await createVariable(database, { envGroupId, projectServiceId, key: 'PORT' });
 
     expect(await search('port')).toMatchObject([
@@ -59,7 +59,7 @@ describe('loadSearchIndex', () => {
   });
 
   test('does not search values', async () => {
-    const { database, envGroupId, addCredential, search } = await setUpSearch();
+    const { database, envGroupId, addCredential, search } = await createFixture();
     await createVariable(database, { envGroupId, key: 'MODE', value: 'plain-value' });
     await addCredential('Token');
 
@@ -67,7 +67,7 @@ describe('loadSearchIndex', () => {
   });
 
   test('omits the records of a deleted project', async () => {
-    const { database, projectId, envGroupId, search } = await setUpSearch();
+    const { database, projectId, envGroupId, search } = await createFixture();
     await createVariable(database, { envGroupId, key: 'VERCEL_URL' });
     await deleteProject(database, projectId);
 
@@ -75,7 +75,7 @@ describe('loadSearchIndex', () => {
   });
 
   test('drops the reference from a variable to a deleted credential', async () => {
-    const { database, envGroupId, addCredential, search } = await setUpSearch();
+    const { database, envGroupId, addCredential, search } = await createFixture();
     const { id: credentialId } = await addCredential('Token');
     await createVariable(database, { envGroupId, credentialId, key: 'API_KEY' });
     await deleteCredential(database, credentialId);
@@ -86,14 +86,14 @@ describe('loadSearchIndex', () => {
 
 describe('searchRecordsForAssistant', () => {
   test('finds no credential while global access is off', async () => {
-    const { addCredential, searchAsAssistant } = await setUpSearch();
+    const { addCredential, searchAsAssistant } = await createFixture();
     await addCredential('Token');
 
     expect(await searchAsAssistant('token')).toEqual([]);
   });
 
   test('omits a credential whose own access is off', async () => {
-    const { database, addCredential, searchAsAssistant } = await setUpSearch();
+    const { database, addCredential, searchAsAssistant } = await createFixture();
     await updateSettings(database, { aiCredentialAccessGlobal: true });
     await addCredential('Shared token');
     await addCredential('Private token', false);
@@ -102,7 +102,7 @@ describe('searchRecordsForAssistant', () => {
   });
 
   test('drops the reference from a variable to a hidden credential', async () => {
-    const { database, envGroupId, addCredential, searchAsAssistant } = await setUpSearch();
+    const { database, envGroupId, addCredential, searchAsAssistant } = await createFixture();
     const { id: credentialId } = await addCredential('Token');
     await createVariable(database, { envGroupId, credentialId, key: 'API_KEY' });
 

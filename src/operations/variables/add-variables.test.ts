@@ -7,7 +7,7 @@ import { FreeTierLimitError, ValidationError } from '@/domain/errors';
 import { createTestEnvironment } from '../../../test/create-test-environment';
 import { addVariables, type AddVariablesInput } from './add-variables';
 
-async function setUp() {
+async function createFixture() {
   const environment = await createTestEnvironment();
   const { context, environmentId } = environment;
   return {
@@ -27,7 +27,7 @@ async function setUp() {
 }
 
 test('creates a missing group and adds every variable to it', async () => {
-  const { database, addValues } = await setUp();
+  const { database, addValues } = await createFixture();
 
   const { group } = await addValues({ A: '1', B: '2', C: '3' });
 
@@ -36,13 +36,13 @@ test('creates a missing group and adds every variable to it', async () => {
 });
 
 test('finds an existing group in any letter case', async () => {
-  const { envGroupId, addValues } = await setUp();
+  const { envGroupId, addValues } = await createFixture();
 
   expect((await addValues({ A: '1' }, { groupName: 'GENERAL' })).group.id).toBe(envGroupId);
 });
 
 test('encrypts only the non-empty values that look secret', async () => {
-  const { addValues, readValues } = await setUp();
+  const { addValues, readValues } = await createFixture();
 
   await addValues({ API_KEY: 'abc', EMPTY_TOKEN: '', PORT: '3000' });
 
@@ -50,7 +50,7 @@ test('encrypts only the non-empty values that look secret', async () => {
 });
 
 test('names a new credential after its key and tags it with the environment', async () => {
-  const { database, projectId, addValues } = await setUp();
+  const { database, projectId, addValues } = await createFixture();
 
   await addValues({ API_KEY: 'abc' });
 
@@ -60,7 +60,7 @@ test('names a new credential after its key and tags it with the environment', as
 });
 
 test('saves nothing when one key is invalid', async () => {
-  const { database, addValues } = await setUp();
+  const { database, addValues } = await createFixture();
 
   await expect(addValues({ API_KEY: 'abc', 'db.host': 'x' })).rejects.toThrow(ValidationError);
 
@@ -69,7 +69,7 @@ test('saves nothing when one key is invalid', async () => {
 });
 
 test('saves nothing, in plaintext or otherwise, past the free credential limit', async () => {
-  const { addValues, readValues } = await setUp();
+  const { addValues, readValues } = await createFixture();
   const secrets = Array.from({ length: 11 }, (_, index) => [`SECRET_${index}`, 'abc']);
 
   await expect(addValues(Object.fromEntries(secrets))).rejects.toThrow(FreeTierLimitError);
@@ -78,21 +78,21 @@ test('saves nothing, in plaintext or otherwise, past the free credential limit',
 });
 
 test('rejects a key that is listed twice', async () => {
-  const { addValues } = await setUp();
+  const { addValues } = await createFixture();
   const variables = ['1', '2'].map((value) => ({ key: 'A', value }));
 
   await expect(addValues({}, { variables })).rejects.toThrow('Listed more than once: A.');
 });
 
 test('rejects an existing key without overwrite', async () => {
-  const { addValues } = await setUp();
+  const { addValues } = await createFixture();
   await addValues({ A: '1' });
 
   await expect(addValues({ A: '2', B: '2' })).rejects.toThrow('“payments” already has A.');
 });
 
 test('reports a key that another group also defines', async () => {
-  const { addValues } = await setUp();
+  const { addValues } = await createFixture();
   await addValues({ A: '1' }, { groupName: 'general' });
 
   expect((await addValues({ A: '2', B: '2' })).keysInOtherGroups).toEqual(['A']);
@@ -100,7 +100,7 @@ test('reports a key that another group also defines', async () => {
 
 describe('with overwrite', () => {
   test('replaces a plain value', async () => {
-    const { addValues, readValues } = await setUp();
+    const { addValues, readValues } = await createFixture();
     await addValues({ A: '1' });
 
     const result = await addValues({ A: '2', B: '3' }, { overwrite: true });
@@ -110,7 +110,7 @@ describe('with overwrite', () => {
   });
 
   test('keeps an encrypted variable encrypted when the new value looks plain', async () => {
-    const { addValues, readValues } = await setUp();
+    const { addValues, readValues } = await createFixture();
     await addValues({ DATABASE_URL: 'postgres://app:pw@db/app' });
 
     await addValues({ DATABASE_URL: 'local' }, { overwrite: true });
@@ -119,7 +119,7 @@ describe('with overwrite', () => {
   });
 
   test('adds a version to a credential that no other variable uses', async () => {
-    const { database, addValues, readFirstCredentialId } = await setUp();
+    const { database, addValues, readFirstCredentialId } = await createFixture();
     await addValues({ API_KEY: 'old' });
 
     await addValues({ API_KEY: 'new' }, { overwrite: true });
@@ -128,7 +128,7 @@ describe('with overwrite', () => {
   });
 
   test('adds no version for an equal value', async () => {
-    const { database, addValues } = await setUp();
+    const { database, addValues } = await createFixture();
     await addValues({ API_KEY: 'same' });
 
     await addValues({ API_KEY: 'same' }, { overwrite: true });
@@ -137,7 +137,8 @@ describe('with overwrite', () => {
   });
 
   test('leaves a credential that another variable uses as it is', async () => {
-    const { database, envGroupId, addValues, readValues, readFirstCredentialId } = await setUp();
+    const { database, envGroupId, addValues, readValues, readFirstCredentialId } =
+      await createFixture();
     await addValues({ API_KEY: 'old' });
     const credentialId = await readFirstCredentialId();
     await createVariable(database, { envGroupId, key: 'OTHER', credentialId });
@@ -148,7 +149,7 @@ describe('with overwrite', () => {
   });
 
   test('leaves a credential without assistant access as it is', async () => {
-    const { database, addValues, readFirstCredentialId } = await setUp();
+    const { database, addValues, readFirstCredentialId } = await createFixture();
     await addValues({ API_KEY: 'old' });
     const credentialId = await readFirstCredentialId();
     await updateCredentialFields(database, credentialId, { aiAccess: false });

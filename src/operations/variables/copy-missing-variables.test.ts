@@ -3,7 +3,7 @@ import { listEnvGroups } from '@/db/repositories/env-groups';
 import { createTestEnvironment } from '../../../test/create-test-environment';
 import { copyMissingVariables } from './copy-missing-variables';
 
-async function setUp() {
+async function createFixture() {
   const environment = await createTestEnvironment({ API_KEY: 'abc', PORT: '3000' });
   const { database, environmentId, stagingId } = environment;
   const copyKeys = (keys: string[], copiesValues: boolean) =>
@@ -17,7 +17,7 @@ async function setUp() {
 }
 
 test('adds keys with empty values', async () => {
-  const { stagingId, copyKeys, readValues } = await setUp();
+  const { stagingId, copyKeys, readValues } = await createFixture();
 
   await copyKeys(['API_KEY', 'PORT'], false);
 
@@ -25,7 +25,7 @@ test('adds keys with empty values', async () => {
 });
 
 test('copies plain values and links the same credentials', async () => {
-  const { stagingId, copyKeys, readValues } = await setUp();
+  const { stagingId, copyKeys, readValues } = await createFixture();
 
   await copyKeys(['API_KEY', 'PORT'], true);
 
@@ -33,7 +33,7 @@ test('copies plain values and links the same credentials', async () => {
 });
 
 test('creates only the groups of the copied keys', async () => {
-  const { database, stagingId, addValues, copyKeys } = await setUp();
+  const { database, stagingId, addValues, copyKeys } = await createFixture();
   await addValues({ CURRENCY: 'usd' }, 'payments');
 
   await copyKeys(['CURRENCY'], true);
@@ -44,7 +44,7 @@ test('creates only the groups of the copied keys', async () => {
 });
 
 test('leaves a key that the target has', async () => {
-  const { stagingId, addValues, copyKeys, readValues } = await setUp();
+  const { stagingId, addValues, copyKeys, readValues } = await createFixture();
   await addValues({ PORT: '4000' }, 'app', stagingId);
 
   await copyKeys(['PORT'], true);

@@ -74,7 +74,7 @@ export async function listEnvironmentSummaries(
   }));
 }
 
-export async function findEnvironmentDetail(
+export async function loadEnvironmentDetail(
   executor: SqlExecutor,
   environmentId: string,
 ): Promise<EnvironmentDetail | null> {

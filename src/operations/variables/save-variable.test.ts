@@ -6,7 +6,7 @@ import { createTemporaryDatabasePath, readDatabaseFiles } from '../../../test/te
 import { saveVariable } from './save-variable';
 import type { VariableContent } from './write-variables';
 
-async function setUp(values: Record<string, string>, databasePath?: string) {
+async function createFixture(values: Record<string, string>, databasePath?: string) {
   const environment = await createTestEnvironment(values, { databasePath });
   async function editVariable(key: string, content: VariableContent, newKey = key) {
     const { id: variableId, envGroupId } = await environment.getVariable(key);
@@ -25,7 +25,7 @@ async function setUp(values: Record<string, string>, databasePath?: string) {
 
 test('erases the plain value from the database file when it is encrypted', async () => {
   const databasePath = createTemporaryDatabasePath();
-  const { editVariable } = await setUp({ NOTE: 'marker-plaintext' }, databasePath);
+  const { editVariable } = await createFixture({ NOTE: 'marker-plaintext' }, databasePath);
   expect(readDatabaseFiles(databasePath)).toContain('marker-plaintext');
 
   await editVariable('NOTE', { kind: 'secret', value: 'marker-plaintext', rotation: 'never' });
@@ -34,7 +34,7 @@ test('erases the plain value from the database file when it is encrypted', async
 });
 
 test('changes every variable of a credential in a confirmed rotation', async () => {
-  const { database, envGroupId, getVariable, editVariable, readValues } = await setUp({
+  const { database, envGroupId, getVariable, editVariable, readValues } = await createFixture({
     API_KEY: 'old',
   });
   const { credentialId } = await getVariable('API_KEY');
@@ -46,7 +46,7 @@ test('changes every variable of a credential in a confirmed rotation', async () 
 });
 
 test('keeps the link to a missing credential when only the key changes', async () => {
-  const { database, getVariable, editVariable } = await setUp({ API_KEY: 'abc' });
+  const { database, getVariable, editVariable } = await createFixture({ API_KEY: 'abc' });
   await deleteCredential(database, (await getVariable('API_KEY')).credentialId ?? '');
 
   await editVariable('API_KEY', { kind: 'unchanged' }, 'RENAMED');
@@ -58,7 +58,7 @@ test.each<VariableContent>([
   { kind: 'plain', value: 'new' },
   { kind: 'secret', value: 'new', rotation: 'never' },
 ])('replaces a missing credential with a $kind value', async (content) => {
-  const { database, getVariable, editVariable } = await setUp({ API_KEY: 'abc' });
+  const { database, getVariable, editVariable } = await createFixture({ API_KEY: 'abc' });
   await deleteCredential(database, (await getVariable('API_KEY')).credentialId ?? '');
 
   await editVariable('API_KEY', content);
@@ -67,7 +67,7 @@ test.each<VariableContent>([
 });
 
 test('saves nothing when the keychain cannot be read', async () => {
-  const { dependencies, getVariable, editVariable } = await setUp({ NOTE: 'old' });
+  const { dependencies, getVariable, editVariable } = await createFixture({ NOTE: 'old' });
   dependencies.keyStore.isReadable = false;
 
   await expect(

@@ -1,9 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { FakeAppState } from '../../../dev/fakes/fake-app-state';
-import { FakeClock } from '../../../test/fakes/fake-clock';
-import { createAppPresence } from '../app-state/app-presence';
+import { createTestPresence } from '../../../test/create-test-presence';
 import { createDeviceNotifications } from './device-notifications';
 
 jest.mock('expo-notifications', () => ({
@@ -25,7 +23,7 @@ const library = jest.mocked(ExpoNotifications);
 const NOTIFICATION = { id: 'a', title: 'Title', body: 'Body', deliverAt: 5_000, path: '/costs' };
 
 function createNotifications() {
-  return createDeviceNotifications(createAppPresence(new FakeAppState(), new FakeClock()));
+  return createDeviceNotifications(createTestPresence());
 }
 
 function createPermission(granted: boolean, canAskAgain: boolean) {

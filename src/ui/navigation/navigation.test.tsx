@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { insertProject } from '@/db/repositories/projects';
 
 import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { goBack, navigateTo, pressButton } from '../../../test/user-actions';
 
@@ -23,8 +23,7 @@ test('opens a tab without stacking its first screen twice', async () => {
 });
 
 test('goes back from a deep link to the first screen of its tab', async () => {
-  const context = await createTestContext();
-  const { projectServiceId } = await createTestStack(context.database);
+  const { context, projectServiceId } = await createStackContext();
   const app = await renderApp({ context, path: `/projects/service/${projectServiceId}` });
   await screen.findByText('Acme · Cloud');
   await goBack();

@@ -1,15 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/create-test-context';
-import { createTestStack } from '../../../test/create-test-stack';
+import { createStackContext } from '../../../test/create-test-stack';
 import { renderApp } from '../../../test/render-app';
 import { seedPlan } from '../../../test/seed-costs';
 import { pressAlertButton } from '../../../test/system-controls';
 import { enterText, pressButton } from '../../../test/user-actions';
 
 test('closes after it deletes its own record, even with unsaved input', async () => {
-  const context = await createTestContext();
-  const { projectServiceId } = await createTestStack(context.database);
+  const { context, projectServiceId } = await createStackContext();
   const plan = await seedPlan(context.database, projectServiceId);
   const app = await renderApp({ context, path: `/sheets/plan?planId=${plan.id}` });
 

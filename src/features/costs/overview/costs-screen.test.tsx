@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { deleteProject } from '@/db/repositories/projects';
 
-import { createCostsContext, findTotal } from '../../../../test/cost-screens';
-import { createTestStack } from '../../../../test/create-test-stack';
+import { findTotal } from '../../../../test/cost-screens';
+import { createStackContext, createTestStack } from '../../../../test/create-test-stack';
 import { renderApp } from '../../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../../test/seed-costs';
 import { pickDate, selectMenuItem } from '../../../../test/system-controls';
@@ -13,7 +13,7 @@ const MS_PER_HOUR = 3_600_000;
 
 /** Acme pays 20.00 monthly from November 12; Blog has 7.00 of usage on January 2. */
 async function renderCosts(blogCurrency = 'USD') {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   const blog = await createTestStack(database, 'Blog');
   await seedPlan(database, projectServiceId);
   await seedPayment(database, blog.projectServiceId, { kind: 'usage', currency: blogCurrency });
@@ -21,7 +21,7 @@ async function renderCosts(blogCurrency = 'USD') {
 }
 
 test('offers to add a plan when there are no costs', async () => {
-  const { context } = await createCostsContext();
+  const { context } = await createStackContext();
   const app = await renderApp({ context, path: '/costs' });
 
   await pressButton('Add a plan');
@@ -118,7 +118,7 @@ test('moves the range at midnight', async () => {
 });
 
 test('shows the last 30 days for a charges link with invalid parameters', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId);
 
   await renderApp({ context, path: '/costs/charges?start=soon&end=2027-02-30&dimension=color' });

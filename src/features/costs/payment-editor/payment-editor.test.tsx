@@ -4,19 +4,15 @@ import { listPayments, updatePayment } from '@/db/repositories/payments';
 import { deletePlan } from '@/db/repositories/plans';
 import { loadSpend } from '@/operations/costs/load-spend';
 
-import {
-  createCostsContext,
-  findTotal,
-  saveEditor,
-  typeAmount,
-} from '../../../../test/cost-screens';
+import { findTotal, saveEditor, typeAmount } from '../../../../test/cost-screens';
+import { createStackContext } from '../../../../test/create-test-stack';
 import { renderApp } from '../../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../../test/seed-costs';
 import { pickDate, pressAlertButton, selectMenuItem } from '../../../../test/system-controls';
 import { pressButton, pressRadio } from '../../../../test/user-actions';
 
 test('Mark as paid on a renewal takes its date and its price on that date', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   const priceChanges = [{ effectiveDate: '2027-01-15', amountMinor: 2500 }];
   const plan = await seedPlan(database, projectServiceId, {
     startDate: '2026-01-20',
@@ -35,7 +31,7 @@ test('Mark as paid on a renewal takes its date and its price on that date', asyn
 });
 
 test('applies an early payment to the nearer renewal, so March and April total 42.00', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   const plan = await seedPlan(database, projectServiceId, { startDate: '2027-03-10' });
   const app = await renderApp({ context, path: `/sheets/payment?planId=${plan.id}` });
   await typeAmount('22');
@@ -50,7 +46,7 @@ test('applies an early payment to the nearer renewal, so March and April total 4
 });
 
 test('choosing a plan takes its service and currency', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { name: 'Europe', currency: 'EUR' });
   context.dependencies.clock.advance(1000);
   await seedPlan(database, projectServiceId);
@@ -64,7 +60,7 @@ test('choosing a plan takes its service and currency', async () => {
 });
 
 test('a one-off asks for its service', async () => {
-  const { context } = await createCostsContext();
+  const { context } = await createStackContext();
   await renderApp({ context, path: '/costs' });
   await selectMenuItem('Add cost', 'One-off');
   await typeAmount('7,49');
@@ -79,7 +75,7 @@ test('a one-off asks for its service', async () => {
 });
 
 test('offers to link a payment without a plan to the only active plan', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId);
   await renderApp({ context, path: `/sheets/payment?projectServiceId=${projectServiceId}` });
   await pressButton('Plan: Vercel Pro');
@@ -93,7 +89,7 @@ test('offers to link a payment without a plan to the only active plan', async ()
 });
 
 test('warns that a payment adds to the estimates until one of several plans is chosen', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId);
   await seedPlan(database, projectServiceId, { name: 'Analytics' });
 
@@ -103,7 +99,7 @@ test('warns that a payment adds to the estimates until one of several plans is c
 });
 
 test('saves without a plan when the plan is deleted while the editor is open', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   const plan = await seedPlan(database, projectServiceId);
   const app = await renderApp({ context, path: `/sheets/payment?planId=${plan.id}` });
   await typeAmount('22');
@@ -115,7 +111,7 @@ test('saves without a plan when the plan is deleted while the editor is open', a
 });
 
 test('a save keeps a note that synced while the editor was open', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   const { id } = await seedPayment(database, projectServiceId);
   await renderApp({ context, path: `/sheets/payment?paymentId=${id}` });
   await typeAmount('8');
@@ -128,7 +124,7 @@ test('a save keeps a note that synced while the editor was open', async () => {
 
 describe('a saved payment', () => {
   async function openSavedPayment() {
-    const { context, database, projectServiceId } = await createCostsContext();
+    const { context, database, projectServiceId } = await createStackContext();
     const plan = await seedPlan(database, projectServiceId);
     await seedPayment(database, projectServiceId, { planId: plan.id });
     await renderApp({ context, path: '/costs' });

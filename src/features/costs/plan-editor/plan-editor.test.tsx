@@ -4,25 +4,21 @@ import { listPayments } from '@/db/repositories/payments';
 import { findPlan, listPlans, updatePlan } from '@/db/repositories/plans';
 import type { PlanInput } from '@/domain/records/plan';
 
-import {
-  createCostsContext,
-  saveEditor,
-  typeAmount,
-  waitForEditorToClose,
-} from '../../../../test/cost-screens';
+import { saveEditor, typeAmount, waitForEditorToClose } from '../../../../test/cost-screens';
+import { createStackContext } from '../../../../test/create-test-stack';
 import { renderApp } from '../../../../test/render-app';
 import { seedPayment, seedPlan } from '../../../../test/seed-costs';
 import { pickDate, pressAlertButton } from '../../../../test/system-controls';
 import { enterText, pressButton, pressRadio, setSwitch } from '../../../../test/user-actions';
 
 async function renderNewPlan() {
-  const { context, projectServiceId } = await createCostsContext();
+  const { context, projectServiceId } = await createStackContext();
   return renderApp({ context, path: `/sheets/plan?projectServiceId=${projectServiceId}` });
 }
 
 /** Opens a plan of 20.00 monthly from 2026-11-12 that has one payment. */
 async function renderSavedPlan(overrides: Partial<PlanInput> = {}) {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   const { id: planId } = await seedPlan(database, projectServiceId, overrides);
   await seedPayment(database, projectServiceId, { planId });
   return { ...(await renderApp({ context, path: `/sheets/plan?planId=${planId}` })), planId };
@@ -45,7 +41,7 @@ test('saves a new plan as it was entered', async () => {
 });
 
 test('names the missing amount and service on Save', async () => {
-  const { context } = await createCostsContext();
+  const { context } = await createStackContext();
   await renderApp({ context, path: '/sheets/plan' });
 
   await pressButton('Save');
@@ -55,7 +51,7 @@ test('names the missing amount and service on Save', async () => {
 });
 
 test('defaults to the currency that was used last', async () => {
-  const { context, database, projectServiceId } = await createCostsContext();
+  const { context, database, projectServiceId } = await createStackContext();
   await seedPlan(database, projectServiceId, { currency: 'EUR' });
 
   await renderApp({ context, path: '/sheets/plan' });

@@ -5,7 +5,7 @@ import type { CredentialVersion } from '@/domain/credentials/credential-versions
 import { CredentialGate } from '@/features/lock/credential-gate';
 import { useCaptureProtection } from '@/features/lock/use-capture-protection';
 import {
-  findCredentialDetail,
+  loadCredentialDetail,
   type CredentialDetail,
   type CredentialUsage,
 } from '@/operations/credentials/load-credentials';
@@ -41,7 +41,7 @@ export function CredentialDetailScreen(props: CredentialDetailScreenProps) {
 }
 
 function CredentialLoader({ credentialId, highlightedVariableId }: CredentialDetailScreenProps) {
-  const query = useQuery(findCredentialDetail, credentialId);
+  const query = useQuery(loadCredentialDetail, credentialId);
   return (
     <QueryScreen query={query} recordName="credential">
       {(detail) => (

@@ -2,7 +2,7 @@ import { findProjectService } from '@/db/repositories/project-services';
 import type { SqlExecutor } from '@/db/sql-executor';
 import { useQuery } from '@/db/use-query';
 import { DEFAULT_CREDENTIAL_REMINDER_DAYS } from '@/domain/records/credential';
-import { findCredentialDetail } from '@/operations/credentials/load-credentials';
+import { loadCredentialDetail } from '@/operations/credentials/load-credentials';
 import { QueryScreen } from '@/ui';
 
 import { CredentialEditor } from './credential-editor';
@@ -19,7 +19,7 @@ async function loadEditorProps(
   { credentialId, projectServiceId }: CredentialEditorScreenProps,
 ) {
   if (credentialId !== undefined) {
-    const detail = await findCredentialDetail(executor, credentialId);
+    const detail = await loadCredentialDetail(executor, credentialId);
     return detail && { detail, defaultValues: getFormValues(detail.credential) };
   }
   const service = projectServiceId ? await findProjectService(executor, projectServiceId) : null;

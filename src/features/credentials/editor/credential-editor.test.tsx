@@ -11,7 +11,7 @@ import { readCurrentValues } from '@/operations/credentials/read-credential-valu
 import { createCredential } from '@/operations/credentials/save-credential';
 
 import { createTestContext, type TestContext } from '../../../../test/create-test-context';
-import { createTestStack } from '../../../../test/create-test-stack';
+import { createStackContext } from '../../../../test/create-test-stack';
 import { createCredentialFixture, CREDENTIAL_VALUE } from '../../../../test/credential-fixtures';
 import { renderApp } from '../../../../test/render-app';
 import { enterText, pressButton } from '../../../../test/user-actions';
@@ -54,8 +54,7 @@ describe('a new credential', () => {
   });
 
   test('takes the service that it was opened from', async () => {
-    const context = await createTestContext();
-    const { projectId, projectServiceId } = await createTestStack(context.database);
+    const { context, projectId, projectServiceId } = await createStackContext();
     const { database, saveAndClose } = await openFilledEditor(context, { projectServiceId });
     await saveAndClose();
     expect(await listCredentials(database)).toMatchObject([{ projectId, projectServiceId }]);

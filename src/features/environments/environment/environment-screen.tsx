@@ -7,7 +7,7 @@ import { listConflictingKeys } from '@/domain/variables/find-conflicts';
 import { formatKeyList } from '@/domain/variables/format-key-list';
 import { ServiceLogo } from '@/features/catalog/service-logo';
 import {
-  findEnvironmentDetail,
+  loadEnvironmentDetail,
   type EnvironmentDetail,
 } from '@/operations/variables/load-environments';
 import {
@@ -44,7 +44,7 @@ export function EnvironmentScreen({
   environmentId,
   highlightedVariableId,
 }: EnvironmentScreenProps) {
-  const query = useQuery(findEnvironmentDetail, environmentId);
+  const query = useQuery(loadEnvironmentDetail, environmentId);
   return (
     <QueryScreen query={query} recordName="environment">
       {(detail) => (

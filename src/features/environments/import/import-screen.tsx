@@ -4,7 +4,7 @@ import { useQuery } from '@/db/use-query';
 import { useCaptureProtection } from '@/features/lock/use-capture-protection';
 import { pickDotenvText } from '@/operations/dotenv/read-dotenv-source';
 import {
-  findEnvironmentDetail,
+  loadEnvironmentDetail,
   type EnvironmentDetail,
 } from '@/operations/variables/load-environments';
 import { useDependencies } from '@/platform/dependencies-context';
@@ -14,7 +14,7 @@ import { ImportPreview } from './import-preview';
 import { useImportSource } from './use-import-source';
 
 export function ImportScreen({ environmentId }: { environmentId: string }) {
-  const query = useQuery(findEnvironmentDetail, environmentId);
+  const query = useQuery(loadEnvironmentDetail, environmentId);
   useCaptureProtection();
   return (
     <QueryScreen query={query} recordName="environment" isSheet>

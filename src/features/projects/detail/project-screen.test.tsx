@@ -4,15 +4,13 @@ import { attachServices } from '@/db/repositories/project-services';
 import { deleteProject, findProject, updateProject } from '@/db/repositories/projects';
 import type { ProjectInput } from '@/domain/records/project';
 
-import { createTestContext } from '../../../../test/create-test-context';
-import { createTestStack } from '../../../../test/create-test-stack';
+import { createStackContext } from '../../../../test/create-test-stack';
 import { renderApp } from '../../../../test/render-app';
 import { pressAlertButton, selectMenuItem } from '../../../../test/system-controls';
 import { enterText, pressButton } from '../../../../test/user-actions';
 
 async function openProject(changes: Partial<ProjectInput> = {}) {
-  const context = await createTestContext();
-  const { projectId } = await createTestStack(context.database);
+  const { context, projectId } = await createStackContext();
   await updateProject(context.database, projectId, changes);
   const app = await renderApp({ context, path: `/projects/${projectId}` });
   await screen.findByRole('heading', { name: 'Acme' });
