@@ -130,6 +130,20 @@ test('import and export', async ({ page }) => {
   await saveScreenshot(page, 'export-target');
 });
 
+test('an import above the free limit', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Template');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Acme');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Production/);
+  await pressButton(page, 'Import .env');
+  const lines = Array.from({ length: 12 }, (_, index) => `STRIPE_SECRET_${index}=example`);
+  await page.getByLabel('.env text').fill(lines.join('\n'));
+  await pressButton(page, 'Preview');
+  await page.getByRole('switch', { name: 'Skip 2 secrets' }).click();
+  await saveScreenshot(page, 'import-free-limit');
+});
+
 test('compare', async ({ page }) => {
   await openProject(page);
   await pressButton(page, 'Compare environments');

@@ -78,6 +78,9 @@ test('the catalog', async ({ page }) => {
   await page.getByRole('checkbox', { name: /^PostgreSQL/ }).click();
   await saveScreenshot(page, 'catalog-search');
 
+  await page.getByRole('searchbox').fill('hetzer');
+  await saveScreenshot(page, 'catalog-near-matches');
+
   await page.getByRole('searchbox').fill('Office NAS');
   await saveScreenshot(page, 'catalog-no-results');
 

@@ -32,6 +32,7 @@ export type VariableEntry = NamedRecord &
 export type CredentialEntry = NamedRecord & {
   kind: 'credential';
   projectName: string | null;
+  tags: readonly string[];
   aiAccess: boolean;
 };
 

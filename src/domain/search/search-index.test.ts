@@ -6,7 +6,7 @@ function createProject(name: string): SearchEntry {
 }
 
 function createCredential(name: string): SearchEntry {
-  return { kind: 'credential', id: name, name, projectName: null, aiAccess: true };
+  return { kind: 'credential', id: name, name, projectName: null, tags: [], aiAccess: true };
 }
 
 function searchNames(names: string[], query: string): string[] {

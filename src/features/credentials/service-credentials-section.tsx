@@ -42,7 +42,9 @@ export function ServiceCredentialsSection({ projectServiceId }: { projectService
           title="Credentials"
           action={{ label: 'Add', accessibilityLabel: 'Add credential', onPress: openEditor }}
         >
-          {totalCount === 0 && <Row title="No credentials yet" titleColor="secondaryText" />}
+          {totalCount === 0 && (
+            <Row title="No credentials for this service yet." titleColor="secondaryText" />
+          )}
           {isLockOn && totalCount > 0 && (
             <Row
               title={formatCount(totalCount, 'credential')}

@@ -29,8 +29,9 @@ function describeLocation(entry: SearchEntry): string {
     case 'project':
       return entry.category;
     case 'service':
+      return entry.projectName;
     case 'credential':
-      return entry.projectName ?? '';
+      return [entry.projectName, entry.tags.join(', ')].filter(Boolean).join(' · ');
     case 'instance':
       return `${entry.projectName} · ${entry.environmentName}`;
     case 'variable':

@@ -17,7 +17,7 @@ async function renderSearch(searchText: string, { lockCredentials = false } = {}
   await updateSettings(database, { lockCredentials });
   await createInstance(database, { environmentId: stack.environmentId, name: 'mail-worker' });
   await createVariable(database, { envGroupId: stack.envGroupId, key: 'MAIL_FROM' });
-  await createCredential(context, { name: 'Mail token', value: 'secret' });
+  await createCredential(context, { name: 'Mail token', tags: ['staging'], value: 'secret' });
 
   const app = await renderApp({ context, path: '/projects' });
   await enterText('Search', searchText);
@@ -32,6 +32,14 @@ function withinResults() {
 }
 
 describe('search', () => {
+  test("shows a credential's tags, which tell apart credentials with one name", async () => {
+    await renderSearch('mail');
+
+    await screen.findByText('MAIL_FROM');
+
+    expect(withinResults().getByText('staging')).toBeOnTheScreen();
+  });
+
   test('lists matches under a heading for each kind', async () => {
     await renderSearch('mail');
 

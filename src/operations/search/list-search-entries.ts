@@ -64,9 +64,9 @@ export async function listSearchEntries(executor: SqlExecutor): Promise<SearchEn
     });
   }
 
-  for (const { id, name, projectId, aiAccess } of credentials.values()) {
+  for (const { id, name, projectId, tags, aiAccess } of credentials.values()) {
     const projectName = projects.get(projectId)?.name ?? null;
-    entries.push({ kind: 'credential', id, name, projectName, aiAccess });
+    entries.push({ kind: 'credential', id, name, projectName, tags, aiAccess });
   }
   return entries;
 }
