@@ -9,6 +9,10 @@ export interface BillFormat {
   amountColumns: readonly string[];
   currencyColumns?: readonly string[];
   endColumns?: readonly string[];
+  /** The column that tells a total from a charge. Without it, any cell can mark a total. */
+  rowTypeColumns?: readonly string[];
+  /** Must match a header cell as written, where the column names also fit a plain sheet. */
+  headerPattern?: RegExp;
   /** Whether periods are UTC instants, so one that ends at midnight excludes that day. */
   hasUtcInstants?: boolean;
   /** Whether a row without an amount is normal. */
@@ -34,6 +38,7 @@ export const BILL_FORMATS: readonly BillFormat[] = [
     amountColumns: ['unroundedcost', 'cost'],
     currencyColumns: ['currency'],
     endColumns: ['usageenddate'],
+    rowTypeColumns: ['costtype'],
     currency: 'USD',
   },
   {
@@ -57,19 +62,21 @@ export const BILL_FORMATS: readonly BillFormat[] = [
     id: 'github',
     dateColumns: ['date'],
     amountColumns: ['netamount'],
+    headerPattern: /net_amount/i,
     currencyColumns: ['currency'],
     currency: 'USD',
   },
   {
     id: 'spreadsheet',
     dateColumns: ['date', 'paidon', 'paymentdate', 'billingdate', 'invoicedate', 'day', 'month'],
-    amountColumns: ['amount', 'total', 'totalcost', 'totalcosts', 'cost', 'price'],
-    currencyColumns: ['currency', 'currencycode'],
+    amountColumns: ['amount', 'total', 'totalcost', 'totalcosts', 'cost', 'price', 'netamount'],
+    currencyColumns: ['currency', 'currencycode', 'billingcurrency'],
   },
   {
     id: 'aws',
     dateColumns: null,
     amountColumns: ['totalcosts'],
+    headerPattern: /costs\s*\(/i,
     hasIdleRows: true,
     currency: 'USD',
   },

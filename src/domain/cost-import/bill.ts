@@ -38,10 +38,15 @@ export function createRowError(rowNumber: number, cause: string): BillError {
 }
 
 export function createAmountError(rowNumber: number, amountText: string): BillError {
-  return createRowError(
-    rowNumber,
-    `${quoteCell(amountText)} isn’t an amount. Use a number like 19.99.`,
-  );
+  return createCellError(rowNumber, amountText, 'isn’t an amount. Use a number like 19.99.');
+}
+
+/** Excel's default CSV uses the system's code page, whose € and £ decode to U+FFFD. */
+export function createCellError(rowNumber: number, text: string, problem: string): BillError {
+  const cause = text.includes('\ufffd')
+    ? 'has a character that isn’t UTF-8. Save the file as “CSV UTF-8” and try again.'
+    : problem;
+  return createRowError(rowNumber, `${quoteCell(text)} ${cause}`);
 }
 
 const MAX_QUOTED_LENGTH = 40;

@@ -18,6 +18,7 @@ export interface BillLayout {
   endIndex: number;
   amountIndex: number;
   currencyIndex: number;
+  rowTypeIndex: number;
   /** The unit in the amount column's name, or an empty string. */
   amountUnit: string;
   /** The value of a "Currency" row above the header, or an empty string. */
@@ -52,6 +53,8 @@ function matchHeader(header: string[], rowNumber: number) {
   const names = header.map(normalizeColumnName);
 
   for (const format of BILL_FORMATS) {
+    const { headerPattern } = format;
+    if (headerPattern && !header.some((cell) => headerPattern.test(cell))) continue;
     const amountIndex = findColumn(names, format.amountColumns);
     if (amountIndex === -1) continue;
     const dateIndex = format.dateColumns
@@ -70,6 +73,7 @@ function matchHeader(header: string[], rowNumber: number) {
       amountIndex,
       endIndex: findColumn(names, format.endColumns),
       currencyIndex: findColumn(names, format.currencyColumns),
+      rowTypeIndex: findColumn(names, format.rowTypeColumns),
       amountUnit: UNIT_PATTERN.exec(header[amountIndex] ?? '')?.[1]?.trim() ?? '',
     };
   }

@@ -91,12 +91,36 @@ describe('sums', () => {
     ]);
   });
 
+  test('sums the total of a sheet that also has a net amount', () => {
+    const text = 'Date;Net amount;VAT;Total\n05.01.2027;100,00;19,00;119,00';
+    expect(listTotals(text, GERMAN_OPTIONS)).toEqual(['2027-01 EUR 11900']);
+  });
+
   test('skips an undated total', () => {
     expect(listTotals(buildSheet('2027-01-05,5', 'Total 2027,5'))).toEqual(['2027-01 USD 500']);
   });
 
   test('lists the dated rows that have no amount', () => {
     expect(parseValidBill(buildSheet('2027-01-05,5', '2027-01-06,')).blankRowNumbers).toEqual([3]);
+  });
+});
+
+describe('undated Google Cloud charges', () => {
+  const header = 'Project name,Cost type,Usage start date,Unrounded Cost ($)';
+  const usageRow = 'shop,Usage,2026-12-01,100.00';
+  const taxRow = 'shop,Tax,,8.00';
+
+  test.each([
+    ['in a project whose name contains "total"', [usageRow, 'total-fitness,Tax,,8.00']],
+    ['above the usage', [taxRow, usageRow]],
+  ])('counts a tax %s', (_, rows) => {
+    const text = [header, ...rows, ',Total,,108.00'].join('\n');
+    expect(listTotals(text)).toEqual(['2026-12 USD 10800']);
+  });
+
+  test('counts a tax below late usage in the month of the invoice', () => {
+    const text = [header, usageRow, 'shop,Usage,2026-11-30,0.05', taxRow].join('\n');
+    expect(listTotals(text)).toEqual(['2026-11 USD 5', '2026-12 USD 10800']);
   });
 });
 
@@ -130,6 +154,8 @@ describe('currencies', () => {
     ['date,amount\n2027-01-05,$5', 'CAD', 'CAD', 'CAD'],
     ['date,amount\n2027-01-05,$5', 'EUR', 'USD', 'USD'],
     ['date,Amount (GBP)\n2027-01-05,5', 'EUR', 'GBP', null],
+    ['Date,Cost,BillingCurrency\n2027-01-05,5,GBP', 'EUR', 'GBP', null],
+    ['Date,Net amount\n2027-01-05,5', 'EUR', 'EUR', 'EUR'],
     ['Currency,AUD\nUsage start date,Unrounded Cost ($)\n2027-01-05,5', 'EUR', 'AUD', null],
   ])('reads %j with the default %s as %s', (text, defaultCurrency, currency, assumedCurrency) => {
     expect(parseValidBill(text, { ...US_OPTIONS, defaultCurrency })).toMatchObject({
@@ -197,8 +223,14 @@ describe('errors', () => {
     ['date,Amount (USD),Amount (EUR)\n2027-01-05,5,4', 'Row 1: two columns are named “Amount”'],
     [buildSheet('2027-01-05,1e20'), 'The USD total for 2027-01 is too large'],
     [buildSheet(), 'This file has no charges'],
+    ['Period,Total costs\n2027-01,5', 'No date and amount columns were found'],
     ['name,email\nAda,ada@example.com', 'No date and amount columns were found'],
     ['PK\u0003\u0004\0\0', 'This isn’t a UTF-8 CSV file'],
+    [
+      'date;amount\n2027-01-05;12,50 \ufffd',
+      'Row 2: “12,50 \ufffd” has a character that isn’t UTF-8',
+    ],
+    ['date;amount (\ufffd)\n2027-01-05;12,50', 'Row 1: “\ufffd” has a character that isn’t UTF-8'],
     ['', 'This file is empty'],
   ])('rejects %j with "%s"', (text, reason) => {
     expect(parseCostCsv(text, US_OPTIONS)).toEqual({

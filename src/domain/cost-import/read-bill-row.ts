@@ -28,7 +28,7 @@ export function readBillRow(
   const hasDate = /\d/.test(startText) && !SUMMARY_PATTERN.test(startText);
   // A spreadsheet's error, such as #REF!, stands for a number.
   const hasNumber = /[\d#]/.test(amountText);
-  if (!hasDate && (!hasNumber || cells.some((cell) => SUMMARY_PATTERN.test(cell)))) return null;
+  if (!hasDate && (!hasNumber || isSummaryRow(cells, layout))) return null;
 
   if (hasExtraCells(cells, layout)) {
     throw createRowError(
@@ -55,6 +55,11 @@ export function readBillRow(
 function readCell(cells: readonly string[], index: number): string {
   const text = index === -1 ? '' : (cells[index]?.trim() ?? '');
   return EMPTY_PATTERN.test(text) ? '' : text;
+}
+
+function isSummaryRow(cells: readonly string[], layout: BillLayout): boolean {
+  const rowType = readCell(cells, layout.rowTypeIndex);
+  return (rowType ? [rowType] : cells).some((cell) => SUMMARY_PATTERN.test(cell));
 }
 
 /** Empty trailing cells are accepted, unless an unquoted 12,50 may have pushed them there. */

@@ -1,6 +1,6 @@
 import { isCurrencyCode } from '../money/currencies';
 import { getCurrencySymbol } from '../money/format-money';
-import { createAmountError, createRowError, quoteCell } from './bill';
+import { createAmountError, createCellError, createRowError } from './bill';
 import type { BillLayout } from './find-bill-layout';
 import type { BillRow } from './read-bill-row';
 
@@ -42,7 +42,7 @@ export function resolveCurrency(
   const currency = declaredText ? findCurrency(declaredText, fallbackCurrency) : fallbackCurrency;
   if (!currency) {
     const rowNumber = row.currencyText ? row.rowNumber : headerRowNumber;
-    throw createRowError(rowNumber, `${quoteCell(text)} isn’t a currency. Use a code like USD.`);
+    throw createCellError(rowNumber, text, 'isn’t a currency. Use a code like USD.');
   }
   const symbolCurrency = symbol ? findCurrency(symbol, currency) : currency;
   if (!symbolCurrency) throw createAmountError(row.rowNumber, row.amountText);
