@@ -1,5 +1,5 @@
 import { createEmitter } from '@/platform/emitter';
-import { createSerialQueue } from '@/platform/serial-queue';
+import { createSerialQueue, type SerialQueue } from '@/platform/serial-queue';
 import type { SqlDriver } from '@/platform/sql/sql-driver';
 import type { Unsubscribe } from '@/platform/unsubscribe';
 
@@ -16,6 +16,8 @@ export interface Database extends SqlExecutor {
   ): Promise<Result>;
   /** Reports the tables that a transaction wrote, after it commits. */
   subscribe(listener: (changedTables: ReadonlySet<TableName>) => void): Unsubscribe;
+  /** Waits for the queued work, then moves the connection to a new object. This one rejects from then on. */
+  transferConnection(): Promise<Database>;
   close(): Promise<void>;
 }
 
@@ -24,9 +26,16 @@ const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
 const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
 
 export function createDatabase(driver: SqlDriver, context: WriteContext): Database {
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   const changes = createEmitter<ReadonlySet<TableName>>();
   let isCompactionRequested = false;
+  let isTransferred = false;
+
+  const enqueue: SerialQueue = (task) =>
+    enqueueTask(async () => {
+      if (isTransferred) throw new Error('The database was used after transferConnection');
+      return task();
+    });
 
   function requestCompaction(): void {
     isCompactionRequested = true;
@@ -83,7 +92,7 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
     });
     if (changedTables.size > 0) changes.emit(changedTables);
     // Queued behind the reads that the change has just started, so screens update first.
-    if (isCompactionRequested) void enqueue(compactIfRequested);
+    if (isCompactionRequested) enqueue(compactIfRequested).catch(() => undefined);
     return result;
   }
 
@@ -109,6 +118,11 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
         }),
       ),
     subscribe: changes.subscribe,
+    transferConnection: () =>
+      enqueue(async () => {
+        isTransferred = true;
+        return createDatabase(driver, context);
+      }),
     close: () => enqueue(() => driver.close()),
   };
 }

@@ -29,7 +29,8 @@ export function createStartupStore(dependencies: AppDependencies) {
     phase: { status: 'starting' },
     async start() {
       try {
-        database ??= await openDatabase(dependencies);
+        // An unmounted feature may still have a call in flight, which must not write after a wipe.
+        database = await (database?.transferConnection() ?? openDatabase(dependencies));
         const wipeOutcome = await prepareDevice({ database, dependencies });
         set({ phase: { status: 'ready', database, wipeOutcome } });
       } catch (error) {

@@ -12,7 +12,8 @@ import { enterText, navigateTo, pressButton } from '../user-actions';
 test('acceptance 12: Wipe Data leaves every tab empty', async () => {
   const context = await createTestContext();
   await loadSampleData(context, context.dependencies.billing);
-  const { database } = await renderApp({ context, path: '/settings' });
+  const { database } = context;
+  await renderApp({ context, path: '/settings' });
 
   await pressButton('Wipe Data');
   await enterText('Type WIPE to confirm', 'WIPE');

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openDatabase } from '@/db/open-database';
 import { insertProject, listProjects } from '@/db/repositories/projects';
 
 import { renderSyncApp } from '../../../test/sync/render-sync-app';
@@ -109,13 +110,13 @@ describe('after another device wiped the account', () => {
   });
 
   test('the device can be erased without a second cloud wipe', async () => {
-    const { account, database } = await reviewWipe();
+    const { account, dependencies } = await reviewWipe();
 
     await pressButton('Erase this device too');
     await pressAlertButton('Erase');
 
     expect(await screen.findByText('No projects yet')).toBeOnTheScreen();
-    expect(await listProjects(database)).toEqual([]);
+    expect(await listProjects(await openDatabase(dependencies))).toEqual([]);
     expect(account.generation).toBe(2);
   });
 });

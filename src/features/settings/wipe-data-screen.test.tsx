@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openDatabase } from '@/db/open-database';
 import { listProjects } from '@/db/repositories/projects';
 import { getSettings, updateSettings } from '@/db/repositories/settings';
 import { resetSyncState } from '@/db/repositories/sync-state';
@@ -38,10 +39,10 @@ test('erases nothing when the lock prompt is cancelled', async () => {
 });
 
 test('reads Pro from the store again after the wipe', async () => {
-  const { database } = await openWipeSheet();
+  const { dependencies } = await openWipeSheet();
   await confirmWipe();
   await screen.findByText('No projects yet');
-  expect((await getSettings(database)).entitlement).toBe('pro');
+  expect((await getSettings(await openDatabase(dependencies))).entitlement).toBe('pro');
 });
 
 test('names the cloud copy while sync is on', async () => {
