@@ -8,6 +8,7 @@ import { previewControls } from '../controls/preview-controls';
 import { PreviewStylesheet } from '../controls/preview-stylesheet';
 import { DevMenu } from '../menu/dev-menu';
 import { loadSampleData } from '../sample-data/load-sample-data';
+import { deferAppearanceListeners } from './defer-appearance-listeners';
 import { installFontScale } from './font-scale';
 import { createPreviewDependencies } from './preview-dependencies';
 import { readPreviewSettings } from './preview-settings';
@@ -17,6 +18,7 @@ import { StandInOutcomes } from './stand-in-outcomes';
 const settings = readPreviewSettings();
 const dependencies = createPreviewDependencies(settings);
 window.setPreviewFontScale = installFontScale();
+deferAppearanceListeners();
 
 function PreviewHandlePublisher() {
   const context = useOperationContext();

@@ -13,7 +13,7 @@ import { useColors } from '../theme/use-colors';
 import { useIsLargeText } from '../theme/use-is-large-text';
 import { RowFrame } from './row-frame';
 
-const MIN_TITLES_WIDTH = 88;
+const MIN_TITLES_WIDTH = 104;
 
 export interface RowProps {
   title: string;
