@@ -8,6 +8,8 @@ export function PreviewStylesheet() {
       body [dir='auto'], body input, body textarea { font-family: Inter, system-ui, sans-serif; }
       body input, body textarea { outline: none; caret-color: ${colors.accent}; }
       body textarea { field-sizing: content; }
+      /* A covered screen keeps its size, as on a phone. At zero height a list renders every row. */
+      div[style*='display: none'] { display: flex !important; visibility: hidden; }
       body * { scrollbar-width: none; }
       div:has(> input[role='switch']) {
         width: 51px !important; height: 31px !important; border-radius: 16px;

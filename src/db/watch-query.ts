@@ -1,5 +1,3 @@
-import type { Unsubscribe } from '@/platform/unsubscribe';
-
 import type { Database, TableName } from './database';
 import type { SqlExecutor } from './sql-executor';
 
@@ -8,23 +6,32 @@ interface QueryObserver<Data> {
   onError: (error: unknown) => void;
 }
 
+export interface QueryWatcher {
+  /** While paused, commits start no read. Resuming reads once, if a commit made the data stale. */
+  setPaused(isPaused: boolean): void;
+  stop(): void;
+}
+
 /** Runs `load` now, and again after each commit that changes a table it has read. */
 export function watchQuery<Data>(
   database: Database,
   load: (executor: SqlExecutor) => Promise<Data>,
   { onData, onError }: QueryObserver<Data>,
-): Unsubscribe {
+): QueryWatcher {
   const readTables = new Set<TableName>();
   let isActive = true;
+  let isPaused = false;
+  let isStale = true;
   let isQueued = false;
 
-  function refresh(): void {
+  function refreshIfStale(): void {
     // A read that has not started yet will see every commit before it.
-    if (isQueued) return;
+    if (!isStale || isPaused || isQueued) return;
     isQueued = true;
     database
       .read((executor) => {
         isQueued = false;
+        isStale = false;
         return load(executor);
       }, readTables)
       .then(
@@ -34,12 +41,19 @@ export function watchQuery<Data>(
   }
 
   const unsubscribe = database.subscribe((changedTables) => {
-    if ([...changedTables].some((tableName) => readTables.has(tableName))) refresh();
+    isStale ||= [...changedTables].some((tableName) => readTables.has(tableName));
+    refreshIfStale();
   });
-  refresh();
+  refreshIfStale();
 
-  return () => {
-    isActive = false;
-    unsubscribe();
+  return {
+    setPaused(shouldPause) {
+      isPaused = shouldPause;
+      refreshIfStale();
+    },
+    stop() {
+      isActive = false;
+      unsubscribe();
+    },
   };
 }

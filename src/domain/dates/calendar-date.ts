@@ -85,10 +85,8 @@ export function countDaysBetween(start: string, end: string): number {
 }
 
 /** Counts month boundaries and ignores the days: January 31 to February 1 is 1. */
-export function countMonthsBetween(start: string, end: string): number {
-  const startParts = splitDate(start);
-  const endParts = splitDate(end);
-  return (endParts.year - startParts.year) * 12 + endParts.month - startParts.month;
+export function countMonthsBetween(start: DateParts, end: DateParts): number {
+  return (end.year - start.year) * 12 + end.month - start.month;
 }
 
 export function getEarlierDate(first: string, second: string): string {
@@ -116,6 +114,6 @@ export function clampToMonth(range: DateRange, month: string): DateRange {
 
 /** Lists every month that `range` touches, in order. */
 export function listMonths(range: DateRange): string[] {
-  const length = countMonthsBetween(range.start, range.end) + 1;
+  const length = countMonthsBetween(splitDate(range.start), splitDate(range.end)) + 1;
   return Array.from({ length }, (_, index) => getMonth(addMonths(range.start, index)));
 }

@@ -34,7 +34,7 @@ export function createOccurrenceSequence({ period, startDate }: PlanSchedule): O
   return {
     getDate,
     findIndex(date) {
-      const index = Math.floor(countMonthsBetween(startDate, date) / monthCount);
+      const index = Math.floor(countMonthsBetween(startParts, splitDate(date)) / monthCount);
       return getDate(index) > date ? index - 1 : index;
     },
   };

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { useQuery } from '@/db/use-query';
+import { useFocusedQuery } from '@/db/use-query';
 import { createCredentialFilter, listTags } from '@/domain/credentials/filter-credentials';
 import { ServicesIllustration } from '@/features/catalog/services-illustration';
 import { useToday } from '@/features/costs/use-today';
@@ -51,7 +51,7 @@ export function CredentialsScreen(props: CredentialsScreenProps) {
 function CredentialList({ tab, projectServiceId, initialQuery = '' }: CredentialsScreenProps) {
   const { titleStyle, basePath } = SETTINGS_BY_TAB[tab];
   const today = useToday();
-  const credentialsQuery = useQuery(listCredentialSummaries, { projectServiceId });
+  const credentialsQuery = useFocusedQuery(listCredentialSummaries, { projectServiceId });
   const [query, setQuery] = useState(initialQuery);
   const [selectedTag, setSelectedTag] = useState<string | null>(null);
 

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { useQuery } from '@/db/use-query';
+import { useFocusedQuery } from '@/db/use-query';
 import { useToday } from '@/features/costs/use-today';
 import { useSearchResults } from '@/features/search/use-search-results';
 import { loadProjectSummaries } from '@/operations/projects/load-project-summaries';
@@ -13,9 +13,10 @@ import { ProjectCardsSkeleton } from './project-cards-skeleton';
 
 export function ProjectsScreen() {
   const router = useRouter();
-  const query = useQuery(loadProjectSummaries, useToday());
+  const query = useFocusedQuery(loadProjectSummaries, useToday());
   const [searchText, setSearchText] = useState('');
-  const searchResults = useSearchResults(searchText);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const searchResults = useSearchResults(searchText, isSearchFocused);
   const summaries = query.status === 'success' ? query.data : [];
   const openNewProject = () => router.navigate('/sheets/new-project');
 
@@ -29,6 +30,8 @@ export function ProjectsScreen() {
         placeholder="Projects, services, variables"
         value={searchText}
         onChangeText={setSearchText}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
       />
     ),
   } as const;

@@ -55,9 +55,12 @@ function LockedCredentialsSection({ searchText }: { searchText: string }) {
   );
 }
 
-/** Returns the props with which a `ListScreen` shows the results for `searchText`. */
-export function useSearchResults(searchText: string) {
-  const query = useQuery(loadSearchData, searchText.trim() !== '');
+/**
+ * Returns the props with which a `ListScreen` shows the results for `searchText`. The index loads
+ * as soon as `isFieldFocused` is true, while the keyboard opens.
+ */
+export function useSearchResults(searchText: string, isFieldFocused: boolean) {
+  const query = useQuery(loadSearchData, isFieldFocused || searchText.trim() !== '');
   const data = query.status === 'success' ? query.data : null;
   const sections = useMemo(
     () =>

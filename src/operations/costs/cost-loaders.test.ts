@@ -1,6 +1,7 @@
 import { listUsedCurrencies } from '@/db/queries/costs';
 import { deletePlan, updatePlan } from '@/db/repositories/plans';
 import { deleteProject } from '@/db/repositories/projects';
+import { projects } from '@/db/schema';
 import { getLast30DaysRange } from '@/domain/spend/spend-ranges';
 
 import { createTestContext } from '../../../test/create-test-context';
@@ -146,7 +147,7 @@ test('listPlanNotifications delivers at 09:00 local time, remindDaysBefore days 
     endDate: '2027-02-12',
   });
 
-  expect(await listPlanNotifications(database, { today, locale: 'en-US' })).toEqual([
+  expect(await listPlanNotifications(database, { today, locale: 'en-US', minCount: 64 })).toEqual([
     {
       id: `plan-${id}-2027-02-12`,
       title: 'Vercel Pro renews in 3 days',
@@ -155,4 +156,30 @@ test('listPlanNotifications delivers at 09:00 local time, remindDaysBefore days 
       path: `/sheets/plan?planId=${id}`,
     },
   ]);
+});
+
+test("listPlanNotifications does not count today's reminder toward minCount", async () => {
+  const { database } = await createTestContext();
+  const { projectServiceId } = await createTestStack(database);
+  await seedPlan(database, projectServiceId, { startDate: '2027-01-14', remindDaysBefore: 3 });
+
+  const notifications = await listPlanNotifications(database, {
+    today,
+    locale: 'en-US',
+    minCount: 1,
+  });
+
+  expect(notifications.map(({ deliverAt }) => deliverAt)).toEqual([
+    new Date(2027, 0, 11, 9).getTime(),
+    new Date(2027, 1, 11, 9).getTime(),
+  ]);
+});
+
+test('listUsedCurrencies leaves out a currency whose only payment is hidden', async () => {
+  const { database } = await createTestContext();
+  const { projectServiceId } = await createTestStack(database);
+  await seedPayment(database, projectServiceId, { currency: 'EUR' });
+  await database.orm.delete(projects);
+
+  expect(await listUsedCurrencies(database)).toEqual([]);
 });

@@ -55,10 +55,15 @@ export async function loadImportSource(
   const keys = new Set(parsed.entries.map(({ key }) => convertToVariableKey(key)));
   const allSavedEntries = await readSavedEntries(context, environmentId);
   const savedEntries = allSavedEntries.filter(({ key }) => keys.has(key));
-  const values = parsed.entries.map(({ value }) => value);
+  // The lookup decrypts credentials, and a line that replaces a secret is never offered a link.
+  const encryptedKeys = new Set(
+    savedEntries.filter((entry) => entry.isEncrypted).map(({ key }) => key),
+  );
+  const values = parsed.entries
+    .filter(({ key }) => !encryptedKeys.has(key))
+    .map(({ value }) => value);
   const credentialsByValue = await findCredentialsByValue(context, values);
-  const involvesCredentials =
-    credentialsByValue.size > 0 || savedEntries.some(({ isEncrypted }) => isEncrypted);
+  const involvesCredentials = credentialsByValue.size > 0 || encryptedKeys.size > 0;
   return { parsed, savedEntries, credentialsByValue, involvesCredentials };
 }
 

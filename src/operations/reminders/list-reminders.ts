@@ -19,7 +19,11 @@ export async function listReminders(
   const now = executor.clock.now();
   const notifications = [
     ...(await listCredentialNotifications(executor)),
-    ...(await listPlanNotifications(executor, { today: toCalendarDate(now), locale })),
+    ...(await listPlanNotifications(executor, {
+      today: toCalendarDate(now),
+      locale,
+      minCount: MAX_PENDING_NOTIFICATIONS,
+    })),
   ];
   return notifications
     .filter(({ deliverAt }) => deliverAt > now)

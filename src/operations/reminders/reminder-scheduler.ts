@@ -37,7 +37,7 @@ export function startReminderScheduler(
     return watchQuery(database, (executor) => listReminders(executor, localization.locale), {
       onData: scheduleReminders,
       onError: handleError,
-    });
+    }).stop;
   }
 
   let stopWatching = watchReminders();

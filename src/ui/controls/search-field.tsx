@@ -12,6 +12,8 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
+  onFocus?: () => void;
+  onBlur?: () => void;
 }
 
 export function SearchField({ label, ...inputProps }: SearchFieldProps) {

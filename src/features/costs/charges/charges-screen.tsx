@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { useQuery } from '@/db/use-query';
+import { useFocusedQuery } from '@/db/use-query';
 import { isCalendarDate } from '@/domain/dates/calendar-date';
 import { formatDate, formatDateRange } from '@/domain/dates/format-date';
 import { formatTotals } from '@/domain/money/format-money';
@@ -33,7 +33,7 @@ export function ChargesScreen({ params }: { params: unknown }) {
   const today = useToday();
   const { start, end, ...filter } = paramsSchema.parse(params);
   const range = start && end && start <= end ? { start, end } : getLast30DaysRange(today);
-  const query = useQuery(loadChargeList, { ...filter, range, today });
+  const query = useFocusedQuery(loadChargeList, { ...filter, range, today });
   const list = query.status === 'success' ? query.data : undefined;
   const sections = [...(list?.chargesByMonth ?? [])].map(([month, items]) => ({
     key: month,

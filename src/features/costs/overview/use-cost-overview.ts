@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useQuery } from '@/db/use-query';
+import { useFocusedQuery } from '@/db/use-query';
 import { listMonths } from '@/domain/dates/calendar-date';
 import { buildCostReport } from '@/domain/spend/cost-report';
 import { loadCostOverview } from '@/operations/costs/load-cost-overview';
@@ -12,7 +12,7 @@ export function useCostOverview(today: string) {
   const [selection, setSelection] = useState(INITIAL_SELECTION);
   const { projectId, currency, chartCurrency, month, dimension } = selection;
   const range = getSelectedRange(selection, today);
-  const query = useQuery(loadCostOverview, { range, projectId, currency }, today);
+  const query = useFocusedQuery(loadCostOverview, { range, projectId, currency }, today);
   const overview = query.status === 'success' ? query.data : undefined;
 
   function updateSelection(changes: Partial<CostSelection>) {
