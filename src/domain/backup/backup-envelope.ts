@@ -1,6 +1,6 @@
 // The unencrypted layout of a backup file, as docs/backup.md specifies it.
 import { BackupError } from './backup-error';
-import { concatBytes, createByteReader, encodeUint32 } from './bytes';
+import { concatBytes, createByteReader, encodeUint32 } from '../bytes';
 
 /** Increment it for any change that an earlier release cannot read, and keep reading the old one. */
 const FORMAT_VERSION = 1;

@@ -8,7 +8,7 @@ import { parseStrictData, recordEnvelopeSchema } from '../records/parse-record';
 import { logoUriSchema } from '../records/project';
 import type { BackupContents, LiveRecord } from './backup-contents';
 import { BackupError } from './backup-error';
-import { concatBytes, createByteReader, encodeUint32 } from './bytes';
+import { concatBytes, createByteReader, encodeUint32 } from '../bytes';
 
 const manifestSchema = z.object({
   createdAt: instantSchema,

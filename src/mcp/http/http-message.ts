@@ -1,3 +1,5 @@
+import { concatBytes } from '@/domain/bytes';
+
 export interface HttpRequest {
   method: string;
   /** The request target without its query. */
@@ -63,8 +65,5 @@ export function serializeResponse({ status, headers, body }: HttpResponse): Uint
   const headBytes = encoder.encode(
     `HTTP/1.1 ${status} ${REASON_PHRASES[status] ?? ''}\r\n${headerLines.join('')}\r\n`,
   );
-  const bytes = new Uint8Array(headBytes.length + bodyBytes.length);
-  bytes.set(headBytes);
-  bytes.set(bodyBytes, headBytes.length);
-  return bytes;
+  return concatBytes([headBytes, bodyBytes]);
 }

@@ -6,7 +6,7 @@ import {
   type BackupEnvelope,
 } from '@/domain/backup/backup-envelope';
 import { BackupError } from '@/domain/backup/backup-error';
-import { concatBytes, encodeUint32 } from '@/domain/backup/bytes';
+import { concatBytes, encodeUint32 } from '@/domain/bytes';
 import type { Cryptography } from '@/platform/cryptography/cryptography';
 
 export async function encryptPayload(

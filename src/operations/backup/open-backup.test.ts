@@ -5,7 +5,7 @@ import {
 } from '@/domain/backup/backup-envelope';
 import type { BackupError } from '@/domain/backup/backup-error';
 import { encodePayload, type BackupPayload } from '@/domain/backup/backup-payload';
-import { concatBytes, encodeUint32 } from '@/domain/backup/bytes';
+import { concatBytes, encodeUint32 } from '@/domain/bytes';
 
 import { createSeededDevice } from '../../../test/backup/backup-fixtures';
 import { FakeFilePicker } from '../../../test/fakes/fake-files';
