@@ -19,7 +19,10 @@ async function expectCostsTotal(page: Page, expectedTotal: string) {
 
 async function exportProduction(page: Page): Promise<string> {
   await pressButton(page, 'Export .env');
-  return (await downloadFile(page, 'Export production')).buffer.toString();
+  const { buffer } = await downloadFile(page, 'Export production');
+  // The sheet closes with history.back(), which would cancel a page.goto that overlaps it.
+  await page.waitForURL('/projects/*');
+  return buffer.toString();
 }
 
 test('goes from a new project to its spend and an exported .env, and survives a reload', async ({

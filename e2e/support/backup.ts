@@ -30,4 +30,7 @@ export async function wipeAndOpenSettings(page: Page): Promise<void> {
   await wipeData(page);
   await page.getByText('No projects yet').waitFor();
   await page.getByRole('tab', { name: 'Settings' }).click();
+  // These sections load last, and move the rows below them.
+  await page.getByRole('switch', { name: 'MCP server' }).waitFor();
+  await page.getByRole('switch', { name: 'Cloud sync' }).waitFor();
 }
