@@ -32,6 +32,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker's heap grows with each screen test file, so Jest restarts it above this size.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedSettings,

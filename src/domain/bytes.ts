@@ -1,4 +1,4 @@
-export const UINT32_BYTE_COUNT = 4;
+const UINT32_BYTE_COUNT = 4;
 
 export function concatBytes(parts: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(parts.reduce((byteCount, { length }) => byteCount + length, 0));
