@@ -8,7 +8,16 @@ import { createOrm, type RunStatement, type SqlExecutor, type WriteContext } fro
 
 export type TableName = keyof typeof schema;
 
+export interface TransactionOptions {
+  /** Leaves a requested compaction to the next commit, so that a series of commits needs one. */
+  postponesCompaction?: boolean;
+}
+
 export interface Database extends SqlExecutor {
+  transaction<Result>(
+    action: (transaction: SqlExecutor) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result>;
   /** Runs `load` with no write in between, and adds each table that it reads to `readTables`. */
   read<Result>(
     load: (executor: SqlExecutor) => Promise<Result>,
@@ -73,6 +82,7 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
 
   async function runTransaction<Result>(
     action: (transaction: SqlExecutor) => Promise<Result>,
+    { postponesCompaction = false }: TransactionOptions = {},
   ): Promise<Result> {
     const changedTables = new Set<TableName>();
     const result = await enqueue(async () => {
@@ -92,7 +102,9 @@ export function createDatabase(driver: SqlDriver, context: WriteContext): Databa
     });
     if (changedTables.size > 0) changes.emit(changedTables);
     // Queued behind the reads that the change has just started, so screens update first.
-    if (isCompactionRequested) enqueue(compactIfRequested).catch(() => undefined);
+    if (isCompactionRequested && !postponesCompaction) {
+      enqueue(compactIfRequested).catch(() => undefined);
+    }
     return result;
   }
 

@@ -25,10 +25,14 @@ export async function pullRecords(run: AuthorizedRun, state: SyncState): Promise
   for (;;) {
     const page = await run.api.pullRecords(run, { ...query, limit: PULL_PAGE_SIZE });
     const { cursor, generation } = page;
-    await commitUnlessAborted(run, async (transaction) => {
-      await applyPulledRecords(transaction, page.records);
-      await updateSyncState(transaction, { cursor, generation });
-    });
+    await commitUnlessAborted(
+      run,
+      async (transaction) => {
+        await applyPulledRecords(transaction, page.records);
+        await updateSyncState(transaction, { cursor, generation });
+      },
+      { postponesCompaction: true },
+    );
     if (!page.hasMore) {
       await commitUnlessAborted(run, deleteOrphanedRecords);
       return generation;

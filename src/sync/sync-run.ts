@@ -1,3 +1,4 @@
+import type { TransactionOptions } from '@/db/database';
 import type { SqlExecutor } from '@/db/sql-executor';
 import type { OperationContext } from '@/operations/operation-context';
 
@@ -23,9 +24,10 @@ export function throwIfAborted({ signal }: SyncRun): void {
 export function commitUnlessAborted(
   run: SyncRun,
   write: (transaction: SqlExecutor) => Promise<void>,
+  options?: TransactionOptions,
 ): Promise<void> {
   return run.database.transaction((transaction) => {
     throwIfAborted(run);
     return write(transaction);
-  });
+  }, options);
 }
