@@ -12,7 +12,7 @@ async function captureWhenShown(page: Page, text: string | RegExp, name: string)
   await saveScreenshot(page, name);
 }
 
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
+function pressLastButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -39,7 +39,7 @@ async function stubNextResponse(
 test('sign-in', async ({ page, server }) => {
   await openPreview(page, { path: '/settings/account', apiBaseUrl: server.baseUrl });
   await captureWhenShown(page, 'You’re signed out', 'account-signed-out');
-  await pressButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await captureWhenShown(page, 'The server can read your data', 'sign-in');
 
   await requestCode(page, 'dev@example');
@@ -78,18 +78,18 @@ test('account', async ({ page, server }) => {
     json: { code: 'quota_exceeded', invalidRecords },
   });
   await navigateTo(page, '/settings/account');
-  await pressButton(page, 'Sign in');
+  await pressLastButton(page, 'Sign in');
   await requestCode(page, EMAIL);
   await enterSentCode(page, server, EMAIL);
   await expect(page.getByText('Cloud sync is on.')).toBeVisible();
   await expect(page.getByText('Cloud sync is on.')).toBeHidden();
   await captureWhenShown(page, '2 items didn’t sync', 'account-rejected');
 
-  await pressButton(page, 'Sync now');
+  await pressLastButton(page, 'Sync now');
   await captureWhenShown(page, 'Everything is up to date.', 'account');
-  await pressButton(page, 'Delete account');
+  await pressLastButton(page, 'Delete account');
   await captureWhenShown(page, 'Delete your account?', 'account-delete');
-  await pressButton(page, 'Cancel');
+  await pressLastButton(page, 'Cancel');
 
   await setOnline(page, false);
   await captureWhenShown(page, /once you’re online/, 'account-offline');
@@ -105,7 +105,7 @@ test('account', async ({ page, server }) => {
     generation: 1,
   };
   await stubNextResponse(page, 'GET', '/sync', { json: unreadablePage });
-  await pressButton(page, 'Sync now');
+  await pressLastButton(page, 'Sync now');
   await captureWhenShown(page, 'Update Stacktally', 'account-quarantined');
 });
 
@@ -116,24 +116,24 @@ test('account that needs the user', async ({ page, server }) => {
   await page.getByRole('button', { name: /Wipe Data/ }).scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'settings-sync');
 
-  await pressButton(page, /Account/);
+  await pressLastButton(page, /Account/);
   await stubNextResponse(page, 'GET', '/sync', {
     status: 409,
     json: { code: 'stale_generation', generation: 1 },
   });
-  await pressButton(page, 'Sync now');
+  await pressLastButton(page, 'Sync now');
   await captureWhenShown(page, /Choose what happens/, 'account-cloud-wiped-alert');
-  await pressButton(page, 'Review');
+  await pressLastButton(page, 'Review');
   await captureWhenShown(page, 'Keep and upload again', 'account-cloud-wiped');
 
   await stubNextResponse(page, 'GET', '/sync', { status: 401 });
-  await pressButton(page, 'Keep and upload again');
+  await pressLastButton(page, 'Keep and upload again');
   await captureWhenShown(page, 'Your session has ended.', 'account-sign-in-again');
 
   await setOnline(page, false);
   await wipeData(page);
   await captureWhenShown(page, 'Cloud copy not deleted yet', 'wipe-cloud-pending-alert');
-  await pressButton(page, 'OK');
+  await pressLastButton(page, 'OK');
   await navigateTo(page, '/settings');
   await page.getByRole('button', { name: /Wipe Data/ }).scrollIntoViewIfNeeded();
   await captureWhenShown(page, 'Cloud copy still to be deleted', 'settings-cloud-wipe-pending');

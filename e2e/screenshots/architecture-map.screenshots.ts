@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { getInstanceCard, getMap, openProjectMap, tapOnMap } from '../support/architecture-map';
 import { expect, navigateTo, openPreview, saveScreenshot, test } from '../support/preview';
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/user-actions';
 
 test.beforeEach(({ page }) => openPreview(page, { hasSampleData: true }));
 

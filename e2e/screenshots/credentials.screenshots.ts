@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { expect, navigateTo, openPreview, saveScreenshot, test } from '../support/preview';
+import { pressButton } from '../support/user-actions';
 
 const MULTI_LINE_VALUE = [
   '-----BEGIN EXAMPLE KEY-----',
   'U2FtcGxlIHRleHQgdGhhdCBvbmx5IGxvb2tzIGxpa2UgYSBwcml2YXRlIGtleS4K',
   '-----END EXAMPLE KEY-----',
 ].join('\n');
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('credential list', async ({ page }) => {
   await openPreview(page, { hasSampleData: true, path: '/credentials' });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openPreview, saveScreenshot, test } from '../support/preview';
+import { pressButton } from '../support/user-actions';
 
 const IMPORTED_TEXT = `# Imported from the server
 LOG_LEVEL=info
@@ -12,10 +13,6 @@ FEATURE_FLAGS='{"recurring":true}'
 cache.ttl=300
 remember to rotate the keys
 `;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function scrollToButton(page: Page, name: string | RegExp) {
   return page

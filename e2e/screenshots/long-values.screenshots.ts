@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { expect, navigateTo, openPreview, saveScreenshot, test } from '../support/preview';
+import { pressButton } from '../support/user-actions';
 
 const LONG_NAME =
   'Customer billing and reconciliation platform for the European marketplace (2027)';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
 
 async function saveName(page: Page) {
   const nameField = page.getByRole('textbox', { name: 'Name' });

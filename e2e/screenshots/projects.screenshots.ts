@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import { expect, navigateTo, openPreview, saveScreenshot, test } from '../support/preview';
+import { chooseFile, pressButton } from '../support/user-actions';
 
 const LONG_NAME =
   'Customer billing and reconciliation platform for the European marketplace (2027)';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('the first project', async ({ page }) => {
   await openPreview(page);
@@ -56,9 +53,10 @@ test('a project', async ({ page }) => {
 
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Edit links');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose logo');
-  await (await fileChooser).setFiles('assets/icon.png');
+  await chooseFile(page, 'Choose logo', {
+    name: 'icon.png',
+    buffer: readFileSync('assets/icon.png'),
+  });
   await expect(page.getByText('Change logo')).toBeVisible();
   await saveScreenshot(page, 'projects-edit');
 
