@@ -8,7 +8,6 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.resolve(__dirname, '..')];
 config.resolver.unstable_conditionNames = appConfig.resolver.unstable_conditionNames;
-config.resolver.resolveRequest = appConfig.resolver.resolveRequest;
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts = [...config.resolver.assetExts, 'wasm'];
 

@@ -16,7 +16,7 @@ test('loading', async ({ page }) => {
   await openPreview(page, { readFault: 'stall' });
   for (const [name, path] of Object.entries(PATHS_BY_NAME)) {
     await navigateTo(page, path);
-    await saveScreenshot(page, `loading-${name}`);
+    await saveScreenshot(page, `loading-${name}`, { isLoading: true });
   }
 });
 

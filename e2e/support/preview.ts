@@ -73,8 +73,14 @@ export async function navigateTo(page: Page, path: string): Promise<void> {
  * Writes screenshots/<variant>/<name>.png for each requested variant, and fails on a serious
  * accessibility violation.
  */
-export async function saveScreenshot(page: Page, name: string): Promise<void> {
+export async function saveScreenshot(
+  page: Page,
+  name: string,
+  { isLoading = false } = {},
+): Promise<void> {
   await page.waitForTimeout(TRANSITION_MS);
+  if (!isLoading)
+    await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
   const directory = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
   const variants = listRequestedVariants();
   for (const variant of variants) {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { findSyncState } from '@/db/repositories/sync-state';
 import type { OperationContext } from '@/operations/operation-context';

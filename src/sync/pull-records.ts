@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { deleteOrphanedRecords } from '@/db/records/delete-records';
 import { mergeRecords } from '@/db/records/merge-records';

@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { components, operations } from './api-types.generated';
 import { createHttpClient, type Authorization, type HttpDependencies } from './http-client';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { parseStrictData, recordEnvelopeSchema } from '@/domain/records/parse-record';
 import { RECORD_SCHEMAS, type RecordType } from '@/domain/records/record-types';

@@ -1,6 +1,6 @@
 // The plaintext of a backup file: a JSON manifest, then each logo's bytes. Logos stay out of the
 // JSON because base64 in JavaScript takes seconds for a few megabytes.
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { secretValueSchema } from '../credentials/secret-value';
 import { idSchema, instantSchema } from '../records/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** The parser family that will read an exported file. Families disagree about escapes. */
 export const dotenvTargetSchema = z.enum([

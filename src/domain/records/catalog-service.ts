@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { SERVICE_CATEGORIES } from '../catalog/catalog';
 import { createNameSchema, createOptionalTextSchema, type RecordMetadata } from './fields';

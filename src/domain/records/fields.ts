@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { isCalendarDate } from '../dates/calendar-date';
 import { MAX_AMOUNT_MINOR } from '../money/currencies';

@@ -1,5 +1,5 @@
 // Validation of records that come from outside this device: a sync server or a backup file.
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { idSchema, instantSchema } from './fields';
 import { RECORD_SCHEMAS, RECORD_TYPES, type RecordData, type RecordType } from './record-types';

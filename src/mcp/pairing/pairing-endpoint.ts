@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { exchangePairingToken, findPairingToken } from '@/db/repositories/mcp-clients';
 import { mcpClientLabelSchema } from '@/domain/records/mcp-client';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { listEnvironments } from '@/db/repositories/environments';
 import type { SqlExecutor } from '@/db/sql-executor';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { listProjects } from '@/db/repositories/projects';
 import { PROJECT_TEMPLATE_IDS, PROJECT_TEMPLATES } from '@/domain/catalog/project-templates';

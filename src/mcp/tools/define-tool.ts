@@ -5,7 +5,7 @@ import {
   type Tool,
   type ToolAnnotations,
 } from '@modelcontextprotocol/server';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { UserFacingError } from '@/domain/errors';
 import type { OperationContext } from '@/operations/operation-context';

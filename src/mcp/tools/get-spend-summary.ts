@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { toCalendarDate } from '@/domain/dates/calendar-date';
 import { listTotals, sumByCurrency } from '@/domain/money/money';

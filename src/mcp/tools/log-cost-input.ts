@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { isCurrencyCode } from '@/domain/money/currencies';
 import { parseAmount } from '@/domain/money/parse-amount';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { createPayment, findPayment } from '@/db/repositories/payments';
 import { createPlan, findPlan, listPlans } from '@/db/repositories/plans';

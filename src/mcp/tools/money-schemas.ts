@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { isCalendarDate } from '@/domain/dates/calendar-date';
 import { formatDecimalAmount } from '@/domain/money/format-money';

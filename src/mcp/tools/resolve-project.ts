@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { listProjects } from '@/db/repositories/projects';
 import { isSameName } from '@/db/repositories/unique-name';

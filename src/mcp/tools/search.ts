@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { createNameSchema } from '@/domain/records/fields';
 import { SEARCH_KINDS, type SearchEntry } from '@/domain/search/search-entry';

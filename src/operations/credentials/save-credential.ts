@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { requireRecord } from '@/db/records/read-records';
 import { addCredentialValues } from '@/db/repositories/credential-values';

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import * as SecureStore from 'expo-secure-store';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { EncryptionKey } from './key-store';
 import { createLocalKeyStore } from './local-key-store';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v4';
 
 import { useConfirmDiscard } from '../feedback/dialogs';
 import { Section } from '../lists/section';

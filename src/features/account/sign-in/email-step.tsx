@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { BrandHeader } from '@/features/settings/brand-header';
 import { Banner, Button, Row, Section, Sheet, TextField } from '@/ui';

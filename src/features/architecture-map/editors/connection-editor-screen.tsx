@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, type Control } from 'react-hook-form';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import { useDatabase } from '@/db/database-context';
 import { deleteConnection, updateConnection } from '@/db/repositories/connections';

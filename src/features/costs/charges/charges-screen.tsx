@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { useFocusedQuery } from '@/db/use-query';
 import { isCalendarDate } from '@/domain/dates/calendar-date';

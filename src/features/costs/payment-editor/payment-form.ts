@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { isCalendarDate } from '@/domain/dates/calendar-date';
 import { formatAmountInput } from '@/domain/money/format-money';

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { secretValueSchema } from '@/domain/credentials/secret-value';
 import { credentialInputSchema, type Credential } from '@/domain/records/credential';

@@ -1,5 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { createReferenceSchema } from '@/domain/records/fields';
 import { variableKeySchema, variableValueSchema, type Variable } from '@/domain/records/variable';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import { DuplicateError } from '@/domain/errors';
 import { projectInputSchema, type ProjectInput } from '@/domain/records/project';
