@@ -33,6 +33,8 @@ async function openProject(page: Page) {
 async function openProduction(page: Page) {
   await openProject(page);
   await pressButton(page, /^production.*variables/i);
+  // Project Detail also has an Export .env button, until this screen covers it.
+  await page.getByPlaceholder('Search keys').waitFor();
 }
 
 async function addVariable(page: Page, key: string, value: string) {
